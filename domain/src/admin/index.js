@@ -1,0 +1,2 @@
+export { MAX_TERM_MONTHS, PLACE_LEVELS } from "./admin.tables.js";
+export * from "./villages.js";
