@@ -1,1 +1,22 @@
-export const hrProblems = {};
+export const hrProblems = {
+  NOT_A_SUPERVISOR: "Choose a supervisor other than the employee herself.",
+  LEFT_BEFORE_JOINING_POST: "The leaving date cannot be before the joining date.",
+  QUARTER_UNREADABLE: "Write the quarter like 2026-27 Q3.",
+  KPI_TARGET_ZERO: "Enter a target above zero.",
+  KPI_WEIGHTS_TOTAL: "The weights total {{total}}. Change them so that they total 100.",
+  KPI_ACTUALS_MISSING: "Enter every actual figure before you finish the review.",
+  KPIS_ISSUED: "These targets have been issued. Take them back before you change them.",
+  KPIS_REVIEWED: "This quarter has been reviewed. Reopen the review before you change it.",
+  APPRAISAL_LOCKED: "This review has been acknowledged and can no longer be changed.",
+  APPRAISAL_CHANGED: "The review was reopened or changed. Read it again once it is finished, then acknowledge it.",
+  OUTSIDE_EMPLOYMENT: "This date is before the joining date or after the leaving date in the staff register.",
+  DUTY_DAY_LOGGED: "This day is already logged. Open it to add to it.",
+  DUTY_ON_LEAVE: "This day falls in the leave from {{from}} to {{to}}.",
+  STAFF_POST_MISSING: "Give this employee a post in the staff register first: its rate sets her honorarium.",
+  DAY_RATE_CHANGED: "The rate of this employee's post has changed. Sync, then approve the day again.",
+  ALREADY_DECIDED: "The supervisor has already decided on this, so it cannot be changed.",
+  LEAVE_ENDS_FIRST: "The last day cannot be before the first day.",
+  LEAVE_TOO_LONG: "Ask for at most {{max}} days at a time.",
+  LEAVE_OVERLAPS: "This overlaps the leave from {{from}} to {{to}}. Choose other days.",
+  LEAVE_ON_DUTY: "{{date}} is logged as a duty day. Choose other days.",
+};
