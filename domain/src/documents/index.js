@@ -1,1 +1,4 @@
-export {};
+export * from "./bin.js";
+export * from "./checkFile.js";
+export { cboIdOfOwner } from "./documents.tables.js";
+export * from "./kinds.js";
