@@ -60,7 +60,7 @@ export default [
     files: ["mobile/src/**/*.js"],
     languageOptions: { globals: { ...globals["shared-node-browser"], require: "readonly", process: "readonly" } },
   },
-  { files: ["mobile/src/**/*.web.js", "mobile/pages/**/*.js"], languageOptions: { globals: globals.browser } },
+  { files: ["mobile/src/**/*.web.js", "mobile/{pages,public}/**/*.js"], languageOptions: { globals: globals.browser } },
   {
     files: ["mobile/src/**/*.js"],
     ignores: ["**/*.web.js"],
