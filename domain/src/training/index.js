@@ -1,1 +1,2 @@
-export {};
+export * from "./course.js";
+export * from "./invent/random.js";
