@@ -1,1 +1,2 @@
-export {};
+export * from "./idHash.js";
+export * from "./practiceIds.js";

@@ -1,1 +1,37 @@
-export const profileProblems = {};
+export const profileProblems = {
+  BANK_ACCOUNT_UNREADABLE: "Enter the account number as in the passbook: 6 to 20 digits.",
+  IFSC_UNREADABLE: "An IFSC has 4 letters, a zero, then 6 letters or digits, such as ABCD0123456.",
+  CLF_HAS_NO_PARENT: "A CLF has no parent federation.",
+  PARENT_WRONG_TYPE: "The parent federation must be a {{type}}.",
+  PARENT_NOT_YOURS: "Choose a federation that is assigned to you.",
+  PARENT_OTHER_SET: "A practice set cannot be mixed with other CBOs. Choose another federation.",
+  TYPE_IS_FIXED: "The type cannot change once a CBO has members, office bearers, meetings or loans.",
+  CBO_IN_USE: "Only a draft with no members, office bearers, meetings or loans can be deleted.",
+  EDIT_NEEDS_REVIEW: "A changed profile must be submitted for review again.",
+
+  MEMBER_LIMIT: "Member limit reached: an SHG can have at most {{max}} members. Record a member's leaving first.",
+  MEMBERS_JOIN_SHGS: "Add her to her SHG. The members of a VO or CLF are its CBOs.",
+  MEMBER_NOT_IN_CBO: "Choose a member of this CBO, or of an SHG under it.",
+  MEMBER_HAS_POSTS: "She is or was an office bearer. Record her leaving, or delete her posts first.",
+  EARLIER_THAN_FORMATION: "This date cannot be before the CBO was formed.",
+  LEFT_BEFORE_JOINING: "The leaving date cannot be before she joined.",
+  ID_ALREADY_IN_SHG: "{{name}} in this SHG already has this ID number.",
+  ID_NOT_HASHED: "Send the hash of the ID number, never the number.",
+
+  BEARER_HAS_LEFT: "{{name}} has left her SHG. Choose another member, or give the date that the term ended.",
+  TERM_ENDS_BEFORE_START: "A term cannot end before it starts.",
+  DUPLICATE_TWO_POSTS: "Duplicate: she is also {{post}} of {{cbo}}. One member cannot hold two posts in a CBO.",
+  DUPLICATE_SAME_ID: "Duplicate: the same ID number is also {{post}} of {{cbo}}.",
+  DUPLICATE_TOO_MANY_CBOS: "Duplicate: she is also {{post}} of {{cbo}}, and holds posts in more than {{max}} CBOs.",
+
+  TOO_FEW_MEMBERS: "An SHG needs at least {{min}} members. It has {{count}}.",
+  NO_PRESIDENT: "Add a president.",
+  NO_SECRETARY: "Add a secretary.",
+  NO_TREASURER: "Add a treasurer.",
+  NO_PARENT: "Choose its {{type}}.",
+  NO_BANK_ACCOUNT: "Add the bank account.",
+  NO_IFSC: "Add the bank's IFSC.",
+  NO_FORMATION_RESOLUTION: "Attach the formation resolution.",
+  MEMBERS_WITHOUT_ID: "Members with no ID number: {{count}}.",
+  MEMBERS_WITHOUT_PHOTO: "Members with no photo: {{count}}.",
+};

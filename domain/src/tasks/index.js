@@ -1,1 +1,1 @@
-export {};
+export { assignmentId, TASK_KINDS, TASK_STATUSES } from "./tasks.tables.js";

@@ -1,1 +1,3 @@
-export const taskProblems = {};
+export const taskProblems = {
+  PRACTICE_SET_IS_PRIVATE: "A trainee's practice set cannot be assigned to anyone else.",
+};

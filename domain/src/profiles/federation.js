@@ -1,0 +1,27 @@
+// How CBOs nest: SHGs in a VO, VOs in a CLF.
+
+export const CBO_TYPES = ["SHG", "VO", "CLF"];
+
+/** The type that a CBO's parent must have. A CLF has no parent. */
+export const PARENT_TYPES = { SHG: "VO", VO: "CLF" };
+
+export const childrenOf = (cbos, cboId) => cbos.filter((cbo) => cbo.parent_id === cboId);
+
+/** The CBO's id, then its VO's and its CLF's, as far as this side knows them. */
+export async function loadLineage(view, cboId) {
+  const cbo = await view.get("cbos", cboId);
+  if (!cbo?.parent_id) return [cboId];
+  const parent = await view.get("cbos", cbo.parent_id);
+  return [cboId, cbo.parent_id, parent?.parent_id].filter(Boolean);
+}
+
+/** The SHGs whose members belong to a CBO: itself, or those below it. */
+export async function loadShgsWithin(view, cbo) {
+  if (cbo.type === "SHG") return [cbo];
+  const cbos = await view.list("cbos");
+  const children = childrenOf(cbos, cbo.id);
+  return cbo.type === "VO" ? children : children.flatMap((vo) => childrenOf(cbos, vo.id));
+}
+
+/** Whether a member is in this CBO, or in an SHG below it. */
+export const belongsWithin = async (view, member, cboId) => (await loadLineage(view, member.cbo_id)).includes(cboId);
