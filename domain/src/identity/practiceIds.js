@@ -11,8 +11,8 @@ const EARLIEST_BIRTH_YEAR = 1962;
 const BIRTH_YEARS = 41;
 const SPECIMEN_COUNT = 24;
 
-// A prime, so that serials map one to one onto numbers and neighbours look unrelated.
-const SPREAD = 2_654_435_761n;
+// Shares no factor with 10, so that serials map one to one onto numbers and neighbours look unrelated.
+const SPREAD = 7_919_104_729n;
 
 /** A different practice number for each whole `serial` below ten thousand million. Specimens use the first 25. */
 export const practiceIdNumber = (serial) =>

@@ -4,7 +4,7 @@ import { coded, field } from "../records/fields.js";
 import { problem } from "../records/problem.js";
 import { anyone } from "../records/roles.js";
 import { loadSubmitBlockers } from "./checklist.js";
-import { belongsWithin, CBO_TYPES, childrenOf, PARENT_TYPES } from "./federation.js";
+import { belongsWithin, CBO_TYPES, childrenOf, isSameSet, PARENT_TYPES, PRACTICE_FIELDS } from "./federation.js";
 import { mayReview } from "./review.js";
 
 const { required } = field;
@@ -65,15 +65,17 @@ async function parentProblem(context) {
   const parent = await view.get("cbos", row.parent_id);
   if (!parent || !(await mayJoin(view, parent.id))) return problem("PARENT_NOT_YOURS", "parent_id");
   if (parent.type !== type || parent.id === row.id) return problem("PARENT_WRONG_TYPE", "parent_id", { type });
-  return changedFields(parent, row, ["practice_owner_id"]).length > 0 && problem("PARENT_OTHER_SET", "parent_id");
+  return !isSameSet(parent, row) && problem("PARENT_OTHER_SET", "parent_id");
 }
 
-/** Only the server starts a practice set. Its owner may add to it, under a parent that is already in it. */
-const keepsPracticeOwner = (context) => {
-  const { row, before, actor } = context;
-  if (!isChanged(context, "practice_owner_id")) return true;
-  return !before && row.practice_owner_id === actor.id && Boolean(row.parent_id);
-};
+/** Only the server starts a practice set. Its owner may add to it: under a parent in it, or for an exercise of hers. */
+async function keepsPracticeSet(context) {
+  const { row, before, actor, view } = context;
+  if (!isChanged(context, ...PRACTICE_FIELDS)) return true;
+  if (before || row.practice_owner_id !== actor.id) return false;
+  if (!row.attempt_id) return Boolean(row.parent_id);
+  return (await view.get("exercise_attempts", row.attempt_id))?.user_id === actor.id;
+}
 
 async function representativeProblem(context) {
   const { row, view } = context;
@@ -109,8 +111,9 @@ export const cbos = defineRecord({
     return_reason: field.text(500),
     return_fields: field.list(field.oneOf(RETURNABLE_PARTS), RETURNABLE_PARTS.length),
     practice_owner_id: field.id(),
+    attempt_id: field.id(),
   },
-  mayWrite: keepsPracticeOwner,
+  mayWrite: keepsPracticeSet,
   mayDelete: ({ row }) => !row.practice_owner_id,
   sharedUp: anyone,
   sharedDown: anyone,

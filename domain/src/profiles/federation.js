@@ -1,9 +1,15 @@
 // How CBOs nest: SHGs in a VO, VOs in a CLF.
+import { changedFields } from "../records/changedFields.js";
 
 export const CBO_TYPES = ["SHG", "VO", "CLF"];
 
 /** The type that a CBO's parent must have. A CLF has no parent. */
 export const PARENT_TYPES = { SHG: "VO", VO: "CLF" };
+
+/** Mark a CBO of a trainee's practice set, and the attempt at an exercise that it was made for. */
+export const PRACTICE_FIELDS = ["practice_owner_id", "attempt_id"];
+
+export const isSameSet = (one, other) => changedFields(one, other, PRACTICE_FIELDS).length === 0;
 
 export const childrenOf = (cbos, cboId) => cbos.filter((cbo) => cbo.parent_id === cboId);
 
