@@ -1,1 +1,2 @@
-export {};
+export { unpackRows } from "./packRows.js";
+export * from "./pages.js";
