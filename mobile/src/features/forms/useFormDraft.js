@@ -1,0 +1,1 @@
+export const useFormDraft = () => ({ restored: false, forget() {}, discard() {} });
