@@ -16,6 +16,7 @@ export { Divider, Grid, Row, Section, Stack, useIsWide } from "./Layout";
 export { List } from "./List";
 export { ListRow } from "./ListRow";
 export { Notice } from "./Notice";
+export { ExportButton, PrintButton } from "./OutputButtons";
 export { Dialog } from "./overlays/Dialog";
 export { askForText, askToConfirm, QuestionHost } from "./overlays/Questions";
 export { toast, ToastHost } from "./overlays/Toast";
