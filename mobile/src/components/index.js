@@ -1,6 +1,7 @@
 export { Avatar } from "./Avatar";
 export { Button, IconButton } from "./Button";
 export { Card } from "./Card";
+export { Chart } from "./chart/Chart";
 export { Chip, StatusChip } from "./Chip";
 export { CountCard } from "./CountCard";
 export { DataTable } from "./DataTable";

@@ -1,0 +1,1 @@
+export const loadSkia = () => import("@shopify/react-native-skia");
