@@ -1,3 +1,4 @@
+import "./src/services/randomValues";
 import { registerRootComponent } from "expo";
 import { App } from "./src/App";
 
