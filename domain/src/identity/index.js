@@ -1,2 +1,3 @@
 export * from "./idHash.js";
 export * from "./practiceIds.js";
+export * from "./typedId.js";

@@ -14,3 +14,8 @@ export * from "./membership.js";
 export { BEARER_PROFILE_FIELDS, mayOverrideClash } from "./officeBearers.table.js";
 export * from "./review.js";
 export * from "./terms.js";
+export * from "./birth.js";
+export * from "./memberImport.js";
+export * from "./memberSheet.js";
+export * from "./profileChanges.js";
+export * from "./soundKey.js";

@@ -34,4 +34,20 @@ export const profileProblems = {
   NO_FORMATION_RESOLUTION: "Attach the formation resolution.",
   MEMBERS_WITHOUT_ID: "Members with no ID number: {{count}}.",
   MEMBERS_WITHOUT_PHOTO: "Members with no photo: {{count}}.",
+
+  BIRTH_UNREADABLE: "Enter a date with the day first, such as 12/03/1984, or only the year, such as 1984.",
+  ID_NUMBER_UNREADABLE: "This is not a valid ID number. Check all 12 digits against the card.",
+  ID_NUMBER_IS_REAL:
+    "This looks like a real ID number. Training phones are not safe enough for those, so pick a specimen card.",
+
+  GENDER_UNREADABLE: "Write female, male or other.",
+  DATES_MONTH_FIRST: "This sheet seems to put the month first, as in {{example}}. Write its dates with the day first.",
+  POST_NOT_KNOWN: '"{{post}}" is not president, secretary or treasurer, so she is added with no post.',
+  POST_IS_HELD: "There is already a {{post}}, so she is added with no post.",
+  REAL_ID_LEFT_OUT: "Her ID number looks real, so she is added without it.",
+  ROW_REPEATED: "Row {{line}} is the same member.",
+  ROW_OF_OTHER_SHG: "This row is for {{name}}. To import several SHGs, start from the list of CBOs.",
+  SHG_NOT_NAMED: 'The row does not say which SHG. Choose one above, or add an "SHG Name" column.',
+  SHG_NAME_SHARED: "More than one SHG is called {{name}}. Add a Village column, or import from that SHG's profile.",
+  SHG_NOT_FOUND: "{{name}} is not on this phone. Download it, or give its Village and Formation Date to create it.",
 };
