@@ -1,1 +1,12 @@
-export {};
+export * from "../loans/index.js";
+export * from "../meetings/index.js";
+export { ACCOUNTS, balancesOf } from "./accounts.js";
+export { MONEY_MODES } from "./bookRules.js";
+export * from "./buildBooks.js";
+export * from "./cutOff.js";
+export * from "./dealings.js";
+export * from "./facts.js";
+export { submittedMeetings } from "./journal.js";
+export * from "./ledger.js";
+export { isFederation, partyField, partyOf } from "./parties.js";
+export { VOUCHER_KINDS } from "./vouchers.js";

@@ -1,0 +1,1 @@
+export { mayReopenMeeting, reopenedMeeting } from "./corrections.js";

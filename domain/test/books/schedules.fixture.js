@@ -1,0 +1,77 @@
+// Figures in paise. The first four are from Apache Fineract's tests (the third and fourth adapted), the fifth from
+// the README of roniemartinez/amortization; the rest were computed with exact fractions.
+export const SCHEDULES = [
+  {
+    amount: 10000,
+    rate_pct: 12,
+    term_months: 6,
+    instalment: 1725,
+    interest: [100, 84, 67, 51, 34, 17],
+    principal: [1625, 1641, 1658, 1674, 1691, 1711],
+  },
+  {
+    amount: 10000,
+    rate_pct: 7,
+    term_months: 6,
+    instalment: 1701,
+    interest: [58, 49, 39, 29, 20, 10],
+    principal: [1643, 1652, 1662, 1672, 1681, 1690],
+  },
+  {
+    amount: 8357,
+    rate_pct: 4,
+    term_months: 5,
+    instalment: 1688,
+    interest: [28, 22, 17, 11, 6],
+    principal: [1660, 1666, 1671, 1677, 1683],
+  },
+  {
+    amount: 300000,
+    rate_pct: 0,
+    term_months: 3,
+    instalment: 100000,
+    interest: [0, 0, 0],
+    principal: [100000, 100000, 100000],
+  },
+  {
+    amount: 15000000,
+    rate_pct: 10,
+    term_months: 36,
+    instalment: 484008,
+    interest: [
+      125000, 122008, 118992, 115950, 112883, 109790, 106671, 103527, 100356, 97159, 93935, 90685, 87407, 84102, 80770,
+      77409, 74021, 70604, 67159, 63686, 60183, 56651, 53090, 49499, 45878, 42227, 38545, 34833, 31090, 27316, 23510,
+      19672, 15803, 11901, 7967, 4000,
+    ],
+    principal: [
+      359008, 362000, 365016, 368058, 371125, 374218, 377337, 380481, 383652, 386849, 390073, 393323, 396601, 399906,
+      403238, 406599, 409987, 413404, 416849, 420322, 423825, 427357, 430918, 434509, 438130, 441781, 445463, 449175,
+      452918, 456692, 460498, 464336, 468205, 472107, 476041, 479999,
+    ],
+  },
+  {
+    amount: 1200000,
+    rate_pct: 12,
+    term_months: 12,
+    instalment: 106619,
+    interest: [12000, 11054, 10098, 9133, 8158, 7173, 6179, 5175, 4160, 3136, 2101, 1056],
+    principal: [94619, 95565, 96521, 97486, 98461, 99446, 100440, 101444, 102459, 103483, 104518, 105558],
+  },
+  {
+    amount: 125000,
+    rate_pct: 15,
+    term_months: 4,
+    instalment: 32233,
+    interest: [1563, 1179, 791, 398],
+    principal: [30670, 31054, 31442, 31834],
+  },
+  {
+    amount: 123400,
+    rate_pct: 9,
+    term_months: 6,
+    instalment: 21110,
+    interest: [926, 774, 622, 468, 313, 157],
+    principal: [20184, 20336, 20488, 20642, 20797, 20953],
+  },
+  { amount: 10000, rate_pct: 0, term_months: 3, instalment: 3333, interest: [0, 0, 0], principal: [3333, 3333, 3334] },
+];
