@@ -8,6 +8,9 @@ const GAP_UP_TO = 2;
 
 export const isGapScore = (score) => score != null && score <= GAP_UP_TO;
 
+export const leaverIdsOf = (members, today) =>
+  new Set(members.filter((member) => member.left_on && member.left_on <= today).map((member) => member.id));
+
 const average = (items, valueOf) => (items.length > 0 ? sumBy(items, valueOf) / items.length : null);
 
 function domainImpact(subject, domain, latestEvaluations) {
@@ -29,7 +32,7 @@ function domainImpact(subject, domain, latestEvaluations) {
 }
 
 /** A line for each domain that the SHG's or its members' evaluations have scored. Those who left do not count. */
-export function impactByDomain(evaluations, leaverIds = new Set()) {
+export function impactByDomain(evaluations, leaverIds) {
   const current = evaluations.filter((evaluation) => !leaverIds.has(evaluation.subject_id));
   const bySubject = groupBy(current, (evaluation) => evaluation.subject_id);
   const latest = [...bySubject.values()].map((own) => evaluationHistory(own).at(-1));

@@ -5,3 +5,8 @@ export * from "./quarters.js";
 export * from "./scoreKpis.js";
 export { loadStaffPost, staffRecordId } from "./staff.records.js";
 export { mayManageStaff } from "./staffGuards.js";
+export * from "./kpiTemplates.js";
+export * from "./measures.js";
+export * from "./register.js";
+export * from "./statement.js";
+export * from "./teamTable.js";
