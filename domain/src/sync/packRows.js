@@ -6,7 +6,10 @@ const [ABSENT, LIST, OBJECT, FIRST_VALUE] = [0, 1, 2, 3];
 function packObjects(objects) {
   const names = new Set();
   for (const object of objects) for (const name in object) names.add(name);
-  return [...names].map((name) => [name, packColumn(objects.map((object) => object[name]))]);
+  return [...names].map((name) => [
+    name,
+    packColumn(objects.map((object) => (Object.hasOwn(object, name) ? object[name] : undefined))),
+  ]);
 }
 
 function packColumn(cells) {
