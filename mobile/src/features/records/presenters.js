@@ -1,0 +1,17 @@
+// How each table's rows are named and opened, wherever they are listed outside their own screens.
+// An area gives `{ table: { title: async (row, { view, t }) => words, route: (row, home) => [name, params] } }`.
+import { definitionOf } from "@cooperative-erp/domain";
+import { t } from "../../i18n";
+
+const PRESENTERS = {
+  // One line an area.
+};
+
+/** `{ title, route }` for any row. With no presenter, it is named by its table and has no route. */
+export async function presentRow(table, row, view, knownHome) {
+  const presenter = PRESENTERS[table];
+  const tableName = t(`tables.${table}`);
+  if (!presenter || !row) return { title: row?.name ? `${tableName}: ${row.name}` : tableName };
+  const home = knownHome ?? (await definitionOf(table).home(row, view));
+  return { title: await presenter.title(row, { view, t }), route: await presenter.route?.(row, home) };
+}

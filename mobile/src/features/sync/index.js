@@ -1,0 +1,4 @@
+export { hasConflict, stageConflict } from "./conflicts";
+export * from "./downloads";
+export * from "./syncing";
+export { useSyncState } from "./useOutbox";
