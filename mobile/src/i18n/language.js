@@ -4,6 +4,7 @@ import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { catalogues } from "./catalogues";
+import { markPageLanguage } from "./markPageLanguage";
 
 /** Each is named in its own script, so that it can be found from any other. */
 export const LANGUAGES = [
@@ -14,6 +15,7 @@ export const LANGUAGES = [
 const STORAGE_KEY = "language";
 
 export const i18n = createInstance();
+i18n.on("languageChanged", markPageLanguage);
 
 i18n.use(initReactI18next).init({
   lng: LANGUAGES.find(({ value }) => value === getLocales()[0].languageCode)?.value ?? "en",

@@ -3,7 +3,11 @@ import { useEffect } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { problemText } from "../../i18n";
+import { Button } from "../Button";
+import { Icon } from "../Icon";
+import { Row, Stack } from "../Layout";
 import { Notice } from "../Notice";
+import { Caption } from "../Typography";
 import { CheckBox } from "./CheckBox";
 import { AmountBox, DateBox, NumberBox, PhoneBox } from "./ParsedBoxes";
 import { ChoiceBox, SelectBox } from "./SelectBox";
@@ -47,8 +51,18 @@ export const SelectField = asField(SelectBox);
 export const ChoiceField = asField(ChoiceBox);
 export const CheckField = asField(CheckBox);
 
-/** Why the last save failed, where no field on screen says it. */
-export function FormProblems({ form }) {
+/** Why the last save failed, where no field on screen says it; or else that a draft was put back. */
+export function FormProblems({ form, title }) {
   const { t } = useTranslation();
-  return form.failure ? <Notice tone="danger" title={t("common.notSaved")} message={form.failure} /> : null;
+  if (form.failure) return <Notice tone="danger" title={title ?? t("common.notSaved")} message={form.failure} />;
+  if (!form.restored) return null;
+  return (
+    <Row>
+      <Icon name="history" tone="info" />
+      <Stack grow>
+        <Caption tone="info">{t("common.draftRestored")}</Caption>
+      </Stack>
+      <Button compact variant="ghost" label={t("common.discardDraft")} onPress={form.discardDraft} />
+    </Row>
+  );
 }

@@ -1,1 +1,5 @@
-export const accountRoutes = [];
+import { AccountScreen } from "../../screens/account/AccountScreen";
+
+export const accountRoutes = [
+  { name: "Account", component: AccountScreen, titleKey: "account.title", path: "account" },
+];

@@ -1,0 +1,2 @@
+/** Tells screen readers which voice to use. */
+export const markPageLanguage = (language) => document.documentElement.setAttribute("lang", language);

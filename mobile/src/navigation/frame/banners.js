@@ -1,0 +1,4 @@
+import { OfflineMark } from "./OfflineMark";
+
+/** Strips under the top bar of every screen. Each gets the open `route` and `navigation`, and may draw nothing. */
+export const BANNERS = [OfflineMark];
