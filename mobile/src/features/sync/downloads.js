@@ -5,12 +5,19 @@ import * as repairs from "../../services/sync/repairs";
 import { useLiveQuery } from "../records/useLiveQuery";
 
 const NONE = { held: [], waiting: [] };
+const removalChecks = new Set();
 
 /** Resolves when they are on the device. After a failure the rest stay `waiting`, and the next sync resumes them. */
 export const downloadCbos = (cboIds) => currentDevice().download(cboIds);
 
 /** Takes CBOs off this device only. Refused while one has unsent changes. */
-export const removeCbos = (cboIds) => repairs.removeCbos(currentDevice().store, cboIds);
+export async function removeCbos(cboIds) {
+  for (const check of removalChecks) await check(cboIds);
+  await repairs.removeCbos(currentDevice().store, cboIds);
+}
+
+/** `check(cboIds)` throws a Refusal to keep CBOs that have unsent work outside the outbox. */
+export const beforeRemovingCbos = (check) => removalChecks.add(check);
 
 export const cancelDownloads = () =>
   currentDevice().store.db.transact(async (tx) => editIds(tx, WAITING, { remove: await readWaiting(tx) }));

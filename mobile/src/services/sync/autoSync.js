@@ -33,7 +33,7 @@ function syncQuietly() {
 }
 
 let soon;
-function syncSoon() {
+export function syncSoon() {
   clearTimeout(soon);
   soon = setTimeout(syncQuietly, AFTER_SAVE_MS);
 }
