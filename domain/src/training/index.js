@@ -1,2 +1,15 @@
 export * from "./course.js";
+export * from "./enrol.js";
+export * from "./exercises/catalogue.js";
+export { exerciseFromMeeting } from "./exercises/custom.js";
+export * from "./guide.js";
+export * from "./invent/federation.js";
+export { inDevanagari } from "./invent/names.js";
 export * from "./invent/random.js";
+export { finalWrites, keepingIds } from "./invent/world.js";
+export { isSameAnswer } from "./marking/entries.js";
+export { MISTAKE_KINDS } from "./marking/findSlips.js";
+export * from "./marking/mark.js";
+export * from "./progress.js";
+export * from "./scene.js";
+export * from "./script.js";

@@ -1,8 +1,10 @@
+import { mixed } from "yup";
 import { defineRecord } from "../records/defineRecord.js";
 import { field } from "../records/fields.js";
 import { problem } from "../records/problem.js";
 import { nobody, supervisors } from "../records/roles.js";
 import { enrolmentId, MODES } from "./course.js";
+import { customExercises } from "./customExercises.table.js";
 
 const { required } = field;
 const MAX_COUNT = 100_000;
@@ -72,7 +74,10 @@ const attemptMarks = defineRecord({
     number: required(field.integer(1, MAX_COUNT)),
     marked_on: required(field.day()),
     score: score(),
+    // As `markScene` gives them.
     mistakes: field.list(field.text(), MAX_COUNT),
+    wrong: mixed(),
+    stray: mixed(),
   },
   mayWrite: nobody,
 });
@@ -81,7 +86,13 @@ const attemptMarks = defineRecord({
 const attemptComments = defineRecord({
   table: "attempt_comments",
   scope: "user",
-  fields: { user_id: userId(), attempt_id: required(field.id()), comment: required(field.text(1000)) },
+  fields: {
+    user_id: userId(),
+    attempt_id: required(field.id()),
+    comment: required(field.text(1000)),
+    /** How many times she had handed the exercise in. */
+    after_checks: required(field.integer(0, MAX_COUNT)),
+  },
   mayWrite: supervisors,
   check: async (context) => [!(await attemptOf(context)) && problem("ATTEMPT_NOT_FOUND")],
 });
@@ -103,4 +114,12 @@ const certificates = defineRecord({
   survivesReset: true,
 });
 
-export const trainingTables = [enrolments, attempts, handIns, attemptMarks, attemptComments, certificates];
+export const trainingTables = [
+  enrolments,
+  attempts,
+  handIns,
+  attemptMarks,
+  attemptComments,
+  certificates,
+  customExercises,
+];
