@@ -1,4 +1,3 @@
 export { hasConflict, stageConflict } from "./conflicts";
 export * from "./downloads";
 export * from "./syncing";
-export { useSyncState } from "./useOutbox";

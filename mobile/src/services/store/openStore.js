@@ -2,7 +2,7 @@
 import { dayAt, refusal } from "@cooperative-erp/domain";
 import { createDatabase } from "./database.js";
 import { migrate } from "./format.js";
-import { readOutbox, rowKey } from "./outbox.js";
+import { readOutbox } from "./outbox.js";
 import { queueWrites } from "./queueWrites.js";
 import { createLocator, createView } from "./view.js";
 
@@ -37,13 +37,10 @@ export async function openStore({ space, session, now }) {
 
   /** Commits the writes that `plan(tx)` gives, with whatever else it sets. */
   async function write(plan) {
-    const { saved, added } = await db.transact(async (tx) =>
+    const { saved, runs } = await db.transact(async (tx) =>
       queueWrites(tx, { user, today, now, locator, ownRuns }, await plan(tx)),
     );
-    for (const op of added) {
-      const run = ownRuns.get(rowKey(op));
-      ownRuns.set(rowKey(op), { from: run?.to === op.version ? run.from : op.version, to: op.version + 1 });
-    }
+    runs.forEach((run, key) => ownRuns.set(key, run));
     return saved;
   }
 

@@ -1,5 +1,13 @@
 // A save: check the rules, then add an op to the outbox. That one commit is both the row and its SyncOp.
-import { changedFields, checkDelete, checkWrite, definitionOf, newId, refusal } from "@cooperative-erp/domain";
+import {
+  changedFields,
+  checkDelete,
+  checkWrite,
+  definitionOf,
+  newId,
+  refusal,
+  storedFields,
+} from "@cooperative-erp/domain";
 import { editIds, HELD } from "./holdings.js";
 import { editOutbox, indexOutbox, nextSeq, readOps, requeued, rowKey, stuckOps } from "./outbox.js";
 import { readState } from "./syncState.js";
@@ -37,7 +45,7 @@ export async function queueWrites(tx, { user, today, now, locator, ownRuns }, wr
   const outbox = indexOutbox(ops, user().id);
   const view = createView({ db: tx, outbox: async () => outbox, locator, user });
   const context = { actor: user(), today: today(), view };
-  const [added, replaced, saved] = [[], [], []];
+  const [added, replaced, saved, runs] = [[], [], [], new Map()];
   let seq = nextSeq(ops);
 
   for (const { table, row: payload, remove, on } of writes) {
@@ -52,13 +60,14 @@ export async function queueWrites(tx, { user, today, now, locator, ownRuns }, wr
     const before = await view.get(table, id);
     if (remove && before) await checkDelete(definition, { ...context, before });
     const { row, home } = remove
-      ? { row: null, home: before && (await definition.home(before, view)) }
+      ? { row: before && storedFields(definition, before), home: before && (await definition.home(before, view)) }
       : await checkWrite(definition, { ...context, payload, before });
 
     const current = before?.version ?? (chain ? chain.last.version + 1 : 0);
     const seen = payload?.version ?? current;
     const key = rowKey({ table, row_id: id });
-    const version = on ?? (replaces ? chain.first.version : baseVersion({ seen, current, ownRun: ownRuns.get(key) }));
+    const ownRun = runs.get(key) ?? ownRuns.get(key);
+    const version = on ?? (replaces ? chain.first.version : baseVersion({ seen, current, ownRun }));
     const isSame = remove ? !before : before && changedFields(before, row, definition.fieldNames).length === 0;
     if (!isSame) {
       const op = {
@@ -69,7 +78,7 @@ export async function queueWrites(tx, { user, today, now, locator, ownRuns }, wr
         home,
         op: remove ? "delete" : "upsert",
         version,
-        // A copy, so that the form can go on changing its own lists.
+        // A copy, so that the form can go on changing its own lists. A delete keeps its row, to be named by.
         payload: JSON.parse(JSON.stringify(row)),
         state: "queued",
         epoch,
@@ -79,6 +88,7 @@ export async function queueWrites(tx, { user, today, now, locator, ownRuns }, wr
       };
       added.push(op);
       outbox.add(op);
+      runs.set(key, { from: ownRun?.to === version ? ownRun.from : version, to: version + 1 });
       if (table === "cbos" && !before) await editIds(tx, HELD, { add: [id] });
     }
     saved.push(remove ? undefined : await view.get(table, id));
@@ -88,5 +98,5 @@ export async function queueWrites(tx, { user, today, now, locator, ownRuns }, wr
   const moved = dependants.map((op) => requeued(op, { seq: seq++ }));
   const renamed = dependants.filter((op, index) => op.id !== moved[index].id);
   await editOutbox(tx, { put: [...added, ...moved], remove: [...replaced, ...renamed] });
-  return { saved, added };
+  return { saved, runs };
 }

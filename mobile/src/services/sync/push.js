@@ -15,7 +15,7 @@ function nextBatch(ops) {
   const texts = [];
   let size = 0;
   for (const { id, table, row_id, op, version, payload } of ops.slice(0, MAX_OPS)) {
-    const text = JSON.stringify({ id, table, row_id, op, version, payload: payload ?? undefined });
+    const text = JSON.stringify({ id, table, row_id, op, version, payload: op === "delete" ? undefined : payload });
     size += text.length;
     if (texts.length > 0 && size > MAX_CHARACTERS) break;
     texts.push(text);

@@ -1,0 +1,2 @@
+/** Cards that other areas show on the Sync tab, under its status. */
+export const SYNC_PANELS = [];
