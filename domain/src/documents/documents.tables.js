@@ -30,7 +30,7 @@ const DETAILS = ["title", "expires_on"];
 
 const isSameSubject = (one, other) => changedFields(one, other, ["owner_type", "owner_id", "kind"]).length === 0;
 
-async function checkNew({ row, home, view }) {
+async function checkNew({ row, home, actor, view }) {
   const [earlier, file] = await Promise.all([
     row.replaces_id && view.get("documents", row.replaces_id),
     view.get("document_files", row.id),
@@ -43,6 +43,7 @@ async function checkNew({ row, home, view }) {
     fileProblem(row),
     replacesWrongly && problem("DOCUMENT_REPLACES_OTHER"),
     file && !isSameSubject(file, row) && problem("DOCUMENT_FIXED"),
+    file?.deleted_on && !isSupervising(actor) && problem("FORBIDDEN"),
   ];
 }
 

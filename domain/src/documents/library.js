@@ -1,5 +1,6 @@
 // Reads `documents` and `document_files` rows together, as the documents that people see.
 import { indexById } from "../values/index.js";
+import { cboIdOfOwner } from "./documents.tables.js";
 import { showsMemberFace } from "./kinds.js";
 
 /** A file that another program uploaded without a row is a document all the same, until someone saves one for it. */
@@ -39,7 +40,9 @@ export const loadDocuments = async (view, cboId) =>
 
 export async function loadDocument(view, id) {
   const [row, file] = await Promise.all([view.get("documents", id), view.get("document_files", id)]);
-  return row ?? (file && documentOfFile(file));
+  if (!row) return file && documentOfFile(file);
+  // A row from an outside program need not name its CBO.
+  return row.cbo_id ? row : { ...row, cbo_id: await cboIdOfOwner(row, view) };
 }
 
 export const isExpired = (document, today) => Boolean(document.expires_on) && document.expires_on < today;

@@ -2,9 +2,11 @@
 // An area gives `{ table: { title: async (row, { view, t }) => words, route: (row, home) => [name, params] } }`.
 import { definitionOf } from "@cooperative-erp/domain";
 import { t } from "../../i18n";
+import { documentPresenters } from "../documents/presenters";
 
 const PRESENTERS = {
   // One line an area.
+  ...documentPresenters,
 };
 
 /** `{ title, route }` for any row. With no presenter, it is named by its table and has no route. */

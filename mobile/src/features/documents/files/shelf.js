@@ -12,6 +12,8 @@ export async function openShelf({ files, onChange }) {
   const names = new Set(await files.names());
   const entries = new Map();
   const inTurn = serial();
+  let changes = 0;
+  const changed = () => (changes++, onChange());
   const has = (id, shape) => names.has(`${id}.${shape}`);
 
   for (const name of [...names].filter((candidate) => candidate.endsWith(".entry"))) {
@@ -25,7 +27,7 @@ export async function openShelf({ files, onChange }) {
       throw refusal("FILE_NOT_KEPT");
     }
     names.add(`${id}.${shape}`);
-    onChange();
+    changed();
   }
 
   async function remove(id, shapes) {
@@ -34,7 +36,7 @@ export async function openShelf({ files, onChange }) {
       names.delete(`${id}.${shape}`);
     }
     if (shapes.includes("entry")) entries.delete(id);
-    onChange();
+    changed();
   }
 
   /** Merges `patch` into the file's entry: storage first, and memory after. */
@@ -43,13 +45,14 @@ export async function openShelf({ files, onChange }) {
       const entry = { ...entries.get(id), ...patch };
       await put(id, "entry", new TextEncoder().encode(JSON.stringify(entry)));
       entries.set(id, entry);
-      onChange();
+      changed();
     });
 
   return {
     has,
     note,
     put,
+    changes: () => changes,
     holds: (id) => has(id, "own") || has(id, "copy"),
     ids: () => [...new Set([...names].map(idOf))],
     entry: (id) => entries.get(id),
