@@ -9,8 +9,8 @@ export const FILE_HEAD_BYTES = 1024;
 /** The type that a file's first bytes show, whatever its name says. */
 export function detectMime(bytes) {
   const head = bytes.subarray(0, FILE_HEAD_BYTES);
-  // Some scanners write a few bytes before a PDF's header, which readers accept.
-  return filetypemime(head)[0] ?? (String.fromCharCode(...head).includes("%PDF-") ? PDF : undefined);
+  // Some programs write a byte order mark or blank lines before a PDF's header, which readers accept.
+  return /^(\xEF\xBB\xBF)?\s*%PDF-/.test(String.fromCharCode(...head)) ? PDF : filetypemime(head)[0];
 }
 
 /** Rounds up, so that a file just over a limit never reads as being at it. */
