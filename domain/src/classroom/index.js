@@ -1,1 +1,3 @@
+export * from "./board.js";
+export * from "./resets.js";
 export * from "./roster.js";

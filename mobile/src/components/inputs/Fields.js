@@ -9,6 +9,7 @@ import { Row, Stack } from "../Layout";
 import { Notice } from "../Notice";
 import { Caption } from "../Typography";
 import { CheckBox } from "./CheckBox";
+import { ChecklistBox } from "./ChecklistBox";
 import { AmountBox, DateBox, NumberBox, PhoneBox } from "./ParsedBoxes";
 import { ChoiceBox, SelectBox } from "./SelectBox";
 import { TextBox } from "./TextBox";
@@ -50,6 +51,7 @@ export const PhoneField = asField(PhoneBox);
 export const SelectField = asField(SelectBox);
 export const ChoiceField = asField(ChoiceBox);
 export const CheckField = asField(CheckBox);
+export const ChecklistField = asField(ChecklistBox);
 
 /** Why the last save failed, where no field on screen says it; or else that a draft was put back. */
 export function FormProblems({ form, title }) {

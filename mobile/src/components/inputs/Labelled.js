@@ -27,6 +27,7 @@ export const boxStyle = ({ focused, error, disabled }) => [
   styles.box,
   focused && styles.focused,
   error && styles.invalid,
+  error && focused && styles.invalidFocused,
   disabled && styles.disabled,
 ];
 
@@ -42,5 +43,6 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 2px ${colors.primary}` },
   invalid: { borderColor: tones.danger.text, backgroundColor: tones.danger.background },
+  invalidFocused: { boxShadow: `0 0 0 2px ${tones.danger.text}` },
   disabled: { borderColor: colors.border, backgroundColor: colors.cardHeader },
 });

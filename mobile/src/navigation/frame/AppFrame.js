@@ -1,3 +1,4 @@
+import { newId } from "@cooperative-erp/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -20,7 +21,9 @@ export function AppFrame({ pages, state, descriptors, navigation, children }) {
   function open(name) {
     setDrawerOpen(false);
     const [home] = state.routes;
-    navigation.reset({ routes: name === home.name ? [home] : [home, { name }] });
+    const routes = name === home.name ? [home] : [home, { name, key: newId() }];
+    // Keeping the stack's own key makes this a step in the browser's history, so that Back returns Home.
+    navigation.reset({ ...state, routes, index: routes.length - 1 });
   }
   const menu = <Menu pages={pages} current={state.routes[isHome ? 0 : 1].name} onOpen={open} />;
 

@@ -1,12 +1,12 @@
 // A training reset gives the block a new epoch, and undoing it brings the old one back.
-import { definitionOf, TABLES } from "@cooperative-erp/domain";
+import { definitionOf, RESET_UNDO_DAYS, TABLES } from "@cooperative-erp/domain";
 import { editIds, HELD, readHeld, readWaiting, WAITING } from "../store/holdings.js";
 import { editOutbox, nextSeq, readOps } from "../store/outbox.js";
 import { dropPages, editShelf, readHomes, readShelf } from "../store/shelves.js";
 import { editState, readState } from "../store/syncState.js";
 
 export const SET_ASIDE = "set-aside";
-const UNDO_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
+const UNDO_WINDOW_MS = RESET_UNDO_DAYS * 24 * 60 * 60 * 1000;
 
 export const readSetAside = (db) => readShelf(db, SET_ASIDE, null);
 

@@ -1,0 +1,1 @@
+export const RESET_UNDO_DAYS = 7;

@@ -1,0 +1,34 @@
+import { indexById, loadClassBoard } from "@cooperative-erp/domain";
+import { useIsFocused } from "@react-navigation/native";
+import { useMemo } from "react";
+import { api } from "../../services/api/client";
+import { useLiveQuery, useRemoteQuery } from "../records";
+import { useSession } from "../session";
+import { syncNow } from "../sync";
+
+const REFRESH_MS = 15_000;
+
+/**
+ * The board as this device knows it, kept fresh while it is on screen.
+ * Each trainee's `phone` and `last_synced_at` are there whenever the server can be asked.
+ */
+export function useClassBoard(batchId) {
+  const block = useSession((session) => session.blockId);
+  const local = useLiveQuery((view) => loadClassBoard(view, batchId), [batchId]);
+  const accounts = useRemoteQuery(
+    ["users", "board"],
+    async () => {
+      await syncNow({ sending: false });
+      return api.get("/users", { params: { block } });
+    },
+    { refetchInterval: REFRESH_MS, enabled: useIsFocused() },
+  );
+
+  const data = useMemo(() => {
+    if (!local.data) return local.data;
+    const byId = indexById(accounts.data ?? []);
+    return { ...local.data, trainees: local.data.trainees.map((trainee) => ({ ...byId.get(trainee.id), ...trainee })) };
+  }, [local.data, accounts.data]);
+
+  return { ...local, data, refresh: accounts.reload };
+}
