@@ -2,6 +2,9 @@
 // moves the app's documents folder on an update or a restore.
 import { Directory, File, Paths } from "expo-file-system";
 
+// One name will do: a write runs to its end without giving way to another.
+const PARTIAL = "partial";
+
 export function openFileStore(account) {
   const folder = () => new Directory(Paths.document, "files", account);
   const fileNamed = (name) => new File(folder(), name);
@@ -9,10 +12,10 @@ export function openFileStore(account) {
     /** Writes beside the file and then moves, so that a kill leaves no half of one under its name. */
     async write(name, bytes) {
       folder().create({ intermediates: true, idempotent: true });
-      const partial = fileNamed(`${name}.part`);
+      const partial = fileNamed(PARTIAL);
       partial.create({ overwrite: true });
       partial.write(bytes);
-      await partial.move(fileNamed(name), { overwrite: true });
+      partial.moveSync(fileNamed(name), { overwrite: true });
     },
     async read(name) {
       const file = fileNamed(name);
@@ -24,7 +27,7 @@ export function openFileStore(account) {
     },
     async names() {
       const directory = folder();
-      return directory.exists ? directory.list().map((file) => file.name) : [];
+      return directory.exists ? directory.list().flatMap(({ name }) => (name === PARTIAL ? [] : name)) : [];
     },
     /** What FormData takes to send the file. React Native streams it from disk. */
     async formPart(name, type) {

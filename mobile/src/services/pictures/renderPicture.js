@@ -1,12 +1,13 @@
 import { newId } from "@cooperative-erp/domain";
 import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { loadSkia } from "../charts/loadSkia";
 import { readPicked } from "../files/pickedFile";
 import { frame } from "./framing";
 
 /** Draws on white, which a transparent picture needs, and paints the masks in the paint's default black. */
 async function flatten(bytes, { size, masks }, quality) {
-  const { ImageFormat, Skia } = await import("@shopify/react-native-skia");
+  const { ImageFormat, Skia } = await loadSkia();
   const surface = Skia.Surface.Make(size.width, size.height);
   const canvas = surface.getCanvas();
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
