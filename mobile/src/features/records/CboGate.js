@@ -1,9 +1,16 @@
+import { refusal } from "@cooperative-erp/domain";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "../../components";
-import { ErrorState, LoadingState } from "../../components/States";
+import { ErrorState, LoadingState, Screen } from "../../components";
 import { downloadCbos } from "../sync/downloads";
+import { view as deviceView } from "./records";
 import { useLiveQuery } from "./useLiveQuery";
+
+async function fetchCbo(cboId) {
+  await downloadCbos([cboId]);
+  // A download that was already running may have taken it on, and been refused.
+  if (!(await deviceView.heldCboIds()).includes(cboId)) throw refusal("OUT_OF_SCOPE");
+}
 
 /** Goes around a whole screen, and shows it once the CBO is on the device. With no `cboId` it shows it at once. */
 export function CboGate({ cboId, children }) {
@@ -13,7 +20,7 @@ export function CboGate({ cboId, children }) {
   const isMissing = held.data === false;
 
   useEffect(() => {
-    if (isMissing && !failure) downloadCbos([cboId]).catch(setFailure);
+    if (isMissing && !failure) fetchCbo(cboId).catch(setFailure);
   }, [cboId, isMissing, failure]);
 
   if (held.data || !cboId) return children;

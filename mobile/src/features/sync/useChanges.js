@@ -55,7 +55,7 @@ export const useUnsentCount = () =>
 export function useOpPresentation(op) {
   const { i18n } = useTranslation();
   async function present(view) {
-    const row = (await view.list(op.table, op.home)).find(({ id }) => id === op.row_id);
+    const row = await view.get(op.table, op.row_id);
     const { title, route } = await presentRow(op.table, row ?? op.payload, view, op.home);
     return { title, route: row && route };
   }

@@ -132,7 +132,7 @@ export function createSessions({ openSpace, secrets, now, defaultServerUrl, adap
       state.setState({ ...SIGNED_OUT, ready: true, startError });
     }
   }
-  db.subscribe(start);
+  db.subscribe(() => follow().catch((startError) => state.setState({ ...SIGNED_OUT, startError })));
 
   async function signIn(phone, code) {
     await begin(await api.post("/auth/otp/verify", { phone, code }));

@@ -5,6 +5,9 @@ import { createStore, promisifyRequest } from "idb-keyval";
 
 const withRecords = createStore("cooperative-erp", "records");
 
+// Asks the browser not to clear unsent work when the disk runs low. Only a secure page may ask.
+navigator.storage?.persist();
+
 export function openSpace(name) {
   const fullKey = (key) => `${name}/${key}`;
   const revisionKey = fullKey("revision");

@@ -66,8 +66,8 @@ export function editOutbox(tx, { put = [], remove = [] }) {
 export const nextSeq = (ops) => (ops.at(-1)?.seq ?? 0) + 1;
 
 /** The op, queued again. The server repeats its answer to an id, so one that it has turned down needs a new one. */
-export function requeued({ problems: _problems, refused, server, ...op }, changes) {
-  return { ...op, id: refused || server ? newId() : op.id, state: "queued", ...changes };
+export function requeued({ problems: _problems, refused, ...op }, changes) {
+  return { ...op, ...(refused && { id: newId(), byPull: false }), state: "queued", ...changes };
 }
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;

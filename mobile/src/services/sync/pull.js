@@ -11,8 +11,8 @@ import { replaceAllCopies } from "./startOver.js";
 const PAGE_SIZE = 2000;
 
 async function readPosition(db) {
-  const [{ epoch, history, since }, held] = [await readState(db), await readHeld(db)];
-  return { epoch, history, since, held };
+  const [{ epoch, history, since, resets }, held] = [await readState(db), await readHeld(db)];
+  return { epoch, history, since, held, followsReset: since === 0 && resets.length > 0 };
 }
 
 /** A late answer to these ops must not bring back a row that has since gone from the device. */
@@ -59,7 +59,8 @@ export async function pullChanges({ store, api, block, patiently, report, onStar
   for (;;) {
     const position = await readPosition(db);
     let page = await fetchPage(position.since, position.held);
-    const startsOver = (page.full && position.since !== 0) || page.history !== position.history;
+    const startsOver =
+      (page.full && position.since !== 0) || position.followsReset || page.history !== position.history;
     page =
       startsOver && page.epoch === position.epoch ? await fetchRest(page, position.held) : { ...page, full: false };
     const isDone = await db.transact(async (tx) => {

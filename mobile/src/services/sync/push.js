@@ -1,5 +1,6 @@
 // Sends the outbox in order, and records the server's answer to each op.
 import { changedFields, definitionOf, newId, problem } from "@cooperative-erp/domain";
+import { ApiError } from "../api/ApiError.js";
 import { editOutbox, indexOutbox, readOps, rowAfter, rowKey, sendableOps, stuckOps } from "../store/outbox.js";
 import { copyOfChange, storeCopies } from "../store/serverCopies.js";
 import { readState } from "../store/syncState.js";
@@ -97,6 +98,7 @@ export async function pushOutbox({ store, api, block, patiently, report }) {
           validateStatus: (status) => status === 200 || status === 409,
         }),
       );
+      if (reply.results?.length !== batch.length) throw new ApiError({ code: "BAD_REPLY" });
       await db.transact(async (tx) => {
         if ((await readState(tx)).history === history) await recordResults(tx, store.user().id, reply);
       });

@@ -1,6 +1,6 @@
 // A training reset gives the block a new epoch, and undoing it brings the old one back.
 import { definitionOf, RESET_UNDO_DAYS, TABLES } from "@cooperative-erp/domain";
-import { editIds, HELD, readHeld, readWaiting, WAITING } from "../store/holdings.js";
+import { editIds, HELD, readHeld } from "../store/holdings.js";
 import { editOutbox, nextSeq, readOps } from "../store/outbox.js";
 import { dropPages, editShelf, readHomes, readShelf } from "../store/shelves.js";
 import { editState, readState } from "../store/syncState.js";
@@ -28,7 +28,7 @@ export async function adoptEpoch(tx, epoch) {
   await editOutbox(tx, {
     put: [
       ...ops.filter(survivesReset).map((op) => ({ ...op, epoch })),
-      ...returning.map((op, index) => ({ ...op, seq: first + index, byPull: true })),
+      ...returning.map((op, index) => ({ ...op, seq: first + index })),
     ],
     remove: leaving,
   });
@@ -36,7 +36,6 @@ export async function adoptEpoch(tx, epoch) {
     for (const home of await readHomes(tx, table)) await dropPages(tx, table, home);
   }
 
-  await editIds(tx, WAITING, { remove: await readWaiting(tx) });
   await editIds(tx, HELD, { remove: held });
   await editIds(tx, HELD, { add: state.resets.find((reset) => reset.epoch === epoch)?.held });
   const resets = [...state.resets.filter((reset) => reset.epoch !== epoch), { epoch: state.epoch, held }];

@@ -70,7 +70,7 @@ async function queueWhatWasLost(tx, store, { mine, theirs, withdrawn }) {
   const { epoch } = await readState(tx);
   const loggedOps = (await takeSent(tx)).filter((op) => op.epoch === epoch || survivesReset(op));
   const lostRows = opsForLostRows({ mine, theirs, loggedOps, withdrawn, store });
-  const replays = [...loggedOps, ...lostRows].map((op) => ({ ...op, state: "queued", replayed: true }));
+  const replays = [...loggedOps, ...lostRows].map((op) => ({ ...op, state: "queued", replayed: true, byPull: true }));
   const put = [...replays, ...(await readOps(tx))].map((op, index) => ({
     ...op,
     seq: index + 1,
@@ -85,7 +85,6 @@ export async function replaceAllCopies(tx, store, { changes, withdrawn, history 
   const mine = await readAllCopies(tx);
   const theirs = new Map(changes.map(copyOfChange).map((copy) => [keyOf(copy), copy]));
   if (history !== (await readState(tx)).history) await queueWhatWasLost(tx, store, { mine, theirs, withdrawn });
-  await editOutbox(tx, { put: (await readOps(tx)).map((op) => ({ ...op, byPull: true })) });
 
   const gone = [...mine.values()].filter((copy) => !theirs.get(keyOf(copy))?.row);
   const changed = [...theirs.values()].filter((copy) => copy.row && !dequal(copy.row, mine.get(keyOf(copy))?.row));
