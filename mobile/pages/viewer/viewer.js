@@ -15,7 +15,13 @@ class InlinedFiles {
 }
 
 async function openPdf(data) {
-  const options = { data, BinaryDataFactory: InlinedFiles, useWorkerFetch: false, isEvalSupported: false };
+  const options = {
+    data,
+    BinaryDataFactory: InlinedFiles,
+    useWorkerFetch: false,
+    isEvalSupported: false,
+    verbosity: 0,
+  };
   const pdf = await pdfjsLib.getDocument(options).promise;
   async function page(number) {
     const pdfPage = await pdf.getPage(number);

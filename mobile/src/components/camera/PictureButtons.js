@@ -60,6 +60,7 @@ export function PictureButtons({ label, pickLabel, facing = "back", live, onPict
       <Row wrap top>
         <Button
           compact
+          grow
           variant="secondary"
           icon="camera-outline"
           label={label}
@@ -69,6 +70,7 @@ export function PictureButtons({ label, pickLabel, facing = "back", live, onPict
         {(obstacle || !live) && (
           <Button
             compact
+            grow
             variant={obstacle ? "primary" : "secondary"}
             icon="image-outline"
             label={pickLabel ?? t("documents.camera.pick")}

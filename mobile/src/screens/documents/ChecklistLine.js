@@ -44,7 +44,7 @@ export function ChecklistLine({ cboId, line, onGiveTask }) {
           />
         )}
       </Row>
-      <Row wrap gap="none" style={styles.papers}>
+      <Row wrap gap="none">
         {papers.map((paper) => {
           const state = paper.gap ?? "held";
           const label = t(`documents.checklist.${state}`, { kind: kindName(paper.kind) });
@@ -69,6 +69,5 @@ export function ChecklistLine({ cboId, line, onGiveTask }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
-  papers: { columnGap: spacing.sm },
-  paper: { minHeight: sizes.touch, maxWidth: "100%", justifyContent: "center" },
+  paper: { minHeight: sizes.touch, maxWidth: "100%", paddingRight: spacing.xs, justifyContent: "center" },
 });

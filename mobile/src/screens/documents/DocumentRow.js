@@ -1,7 +1,8 @@
-import { isExpired, lastRestoreDay } from "@cooperative-erp/domain";
+import { dayAt, isExpired, lastRestoreDay } from "@cooperative-erp/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Chip, ListRow, Row, StatusChip } from "../../components";
+import { addedAt } from "../../features/documents/library";
 import { Thumbnail } from "../../features/documents/Thumbnail";
 import { EntryUploadChip } from "../../features/documents/UploadChip";
 import { documentName, KIND_ICONS, ownerName } from "../../features/documents/words";
@@ -30,7 +31,11 @@ export function DocumentChips({ entry }) {
 export function DocumentRow({ entry, namesCbo }) {
   const navigation = useNavigation();
   const { document, owner, cbo } = entry;
-  const place = [ownerName(document.owner_type, owner), namesCbo && document.owner_type !== "cbo" && cbo?.name];
+  const place = [
+    ownerName(document.owner_type, owner),
+    namesCbo && document.owner_type !== "cbo" && cbo?.name,
+    document.owner_type !== "meeting" && formatDay(dayAt(addedAt(document))),
+  ];
   return (
     <ListRow
       leading={<Thumbnail id={document.id} icon={KIND_ICONS[document.kind]} />}

@@ -66,6 +66,7 @@ export function AttachPdfButton({ onPart, onSides, onFailure }) {
     <>
       <Button
         compact
+        grow
         variant="secondary"
         icon="file-pdf-box"
         label={t("documents.capture.attachPdf")}

@@ -54,7 +54,7 @@ export function PartsBox({ label, hideLabel, shape, value, onChange, error, noPd
           name={isPdf ? t("documents.capture.pdf") : nameAt(index)}
           onEdit={isPdf ? undefined : async () => setToEdit([{ bytes: await readPart(part), replaces: part }])}
           onEarlier={index > 0 ? () => swap(index - 1) : undefined}
-          onLater={index < parts.length - 1 ? () => swap(index) : undefined}
+          onLater={index === 0 && parts.length > 1 ? () => swap(0) : undefined}
           onRemove={() => remove(part)}
         />
       ))}

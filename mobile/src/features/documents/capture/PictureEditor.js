@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { askToConfirm, Body, Button, Dialog, QueryState, Row, Segmented } from "../../../components";
+import { askToConfirm, Body, Button, Dialog, IconButton, QueryState, Row, Segmented } from "../../../components";
 import { EditSurface } from "./EditSurface";
 import { NudgeButtons } from "./NudgeButtons";
 import { usePictureEdits } from "./usePictureEdits";
@@ -37,17 +37,23 @@ export function PictureEditor({ bytes, isNewCard, onDone, onClose }) {
             <Row wrap gap="none">
               <Tool icon="rotate-right" label={t("documents.editor.rotate")} onPress={editor.turn} />
               <Tool icon="eye-off-outline" label={t("documents.editor.addMask")} onPress={editor.addMask} />
-              {selected > 0 && (
-                <Tool icon="close" label={t("documents.editor.removeMask")} onPress={editor.removeMask} />
-              )}
             </Row>
             {names.length > 1 && (
-              <Segmented
-                label={t("documents.editor.adjust")}
-                options={names}
-                value={selected}
-                onChange={editor.select}
-              />
+              <Row wrap>
+                <Segmented
+                  label={t("documents.editor.adjust")}
+                  options={names}
+                  value={selected}
+                  onChange={editor.select}
+                />
+                {selected > 0 && (
+                  <IconButton
+                    icon="trash-can-outline"
+                    label={t("documents.editor.removeMask")}
+                    onPress={editor.removeMask}
+                  />
+                )}
+              </Row>
             )}
             <NudgeButtons box={boxes[selected]} onChange={(box) => editor.change(selected, box)} />
           </>

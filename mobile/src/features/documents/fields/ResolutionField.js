@@ -52,6 +52,7 @@ function ResolutionBox({ label, hint, value, onChange, error, disabled }) {
         <Row wrap top>
           <Button
             compact
+            grow
             variant="secondary"
             icon="camera-outline"
             label={
