@@ -1,3 +1,4 @@
+import { hasParentDealings } from "../books/dealings.js";
 import { changedFields } from "../records/changedFields.js";
 import { defineRecord } from "../records/defineRecord.js";
 import { coded, field } from "../records/fields.js";
@@ -130,6 +131,10 @@ export const cbos = defineRecord({
       row.formation_date > today && problem("DATE_IN_FUTURE", "formation_date"),
       before && before.type !== row.type && !(await isEmpty(view, row.id)) && problem("TYPE_IS_FIXED", "type"),
       await parentProblem(context),
+      before?.parent_id &&
+        isChanged(context, "parent_id") &&
+        (await hasParentDealings(view, before)) &&
+        problem("PARENT_IS_FIXED", "parent_id"),
       await representativeProblem(context),
       ...(await reviewProblems(context)),
     ];

@@ -14,7 +14,9 @@ export function submitBlockers({ cbo, members, bearers, clashes, today }) {
       problem("TOO_FEW_MEMBERS", "members", { count, min: SHG_MIN_MEMBERS }),
     !holderOf(bearers, "president", today) && problem("NO_PRESIDENT", "president"),
     !holderOf(bearers, "secretary", today) && problem("NO_SECRETARY", "secretary"),
-    ...clashes.filter((clash) => !clash.override).map(({ code, params }) => problem(code, "bearers", params)),
+    ...clashes
+      .filter((clash) => !clash.override)
+      .map(({ code, params, bearer_id }) => problem(code, "bearers", { ...params, bearer_id })),
   ].filter(Boolean);
 }
 

@@ -17,16 +17,20 @@ function ruleBroken(own, other, cboCount) {
 /** Names a clash the same way from either of its posts, so that one override settles it for both. */
 const clashKey = (code, own, other) => [code, ...[own.bearer.id, other.bearer.id].sort()].join("/");
 
+const overrideOf = ({ override }, key) =>
+  override?.clashes.includes(key) ? { by: override.by, on: override.on, reason: override.reason } : null;
+
 function describeClash(code, own, other) {
   const key = clashKey(code, own, other);
-  const override = [own, other].map(({ bearer }) => bearer.override).find((given) => given?.clashes.includes(key));
   return {
     key,
     code,
+    cbo_id: own.cbo.id,
     bearer_id: own.bearer.id,
-    other_bearer_id: other.bearer.id,
+    member_id: own.bearer.member_id,
+    other_cbo_id: other.cbo.id,
     params: { post: other.bearer.post, cbo: other.cbo.name, max: MAX_CBOS_PER_BEARER },
-    override: override ? { by: override.by, on: override.on, reason: override.reason } : null,
+    override: overrideOf(own.bearer, key) ?? overrideOf(other.bearer, key),
   };
 }
 
@@ -66,8 +70,24 @@ export async function loadHoldings(view, today) {
 }
 
 /** The clashes of one CBO's posts. */
-export async function loadClashes(view, cboId, today) {
-  const holdings = await loadHoldings(view, today);
-  const ownIds = new Set(holdings.filter(({ cbo }) => cbo.id === cboId).map(({ bearer }) => bearer.id));
-  return findClashes(holdings, today).filter((clash) => ownIds.has(clash.bearer_id));
+export const loadClashes = async (view, cboId, today) =>
+  findClashes(await loadHoldings(view, today), today).filter((clash) => clash.cbo_id === cboId);
+
+/**
+ * Adds to a device's clashes those that only the server can see. The device is the authority on the CBOs in
+ * `knownCboIds` and on `bearers`, the running posts of this one, since it may hold changes that are not sent yet.
+ */
+export function withServerClashes(clashes, serverClashes, { bearers, knownCboIds }) {
+  const byId = indexById(bearers);
+  const isOutOfSight = (clash) => !knownCboIds.has(clash.other_cbo_id);
+  // A third CBO out of sight also puts the two in sight over the limit.
+  const reachesOut = (clash) =>
+    isOutOfSight(clash) ||
+    (clash.code === "DUPLICATE_TOO_MANY_CBOS" &&
+      serverClashes.some((other) => other.bearer_id === clash.bearer_id && isOutOfSight(other)));
+  const unseen = serverClashes
+    .filter((clash) => reachesOut(clash) && byId.get(clash.bearer_id)?.member_id === clash.member_id)
+    .filter((clash) => !clashes.some(({ key }) => key === clash.key))
+    .map((clash) => ({ ...clash, override: overrideOf(byId.get(clash.bearer_id), clash.key) ?? clash.override }));
+  return [...clashes, ...unseen];
 }

@@ -1,5 +1,6 @@
 // How CBOs nest: SHGs in a VO, VOs in a CLF.
 import { changedFields } from "../records/changedFields.js";
+import { foldName, groupBy, sortBy } from "../values/index.js";
 
 export const CBO_TYPES = ["SHG", "VO", "CLF"];
 
@@ -31,3 +32,21 @@ export async function loadShgsWithin(view, cbo) {
 
 /** Whether a member is in this CBO, or in an SHG below it. */
 export const belongsWithin = async (view, member, cboId) => (await loadLineage(view, member.cbo_id)).includes(cboId);
+
+/** Each CBO followed by those under it, as `{ cbo, ancestorIds, childCount }`. Practice sets come last. */
+export function federationTree(cbos) {
+  const ids = new Set(cbos.map(({ id }) => id));
+  const inOrder = sortBy(
+    cbos.map((cbo) => ({ cbo, name: foldName(cbo.name) })),
+    ({ cbo }) => Boolean(cbo.practice_owner_id),
+    ({ cbo }) => -CBO_TYPES.indexOf(cbo.type),
+    ({ name }) => name,
+  ).map(({ cbo }) => cbo);
+  const byParent = groupBy(inOrder, (cbo) => (ids.has(cbo.parent_id) ? cbo.parent_id : undefined));
+  const branch = (ancestorIds) =>
+    (byParent.get(ancestorIds.at(-1)) ?? []).flatMap((cbo) => [
+      { cbo, ancestorIds, childCount: byParent.get(cbo.id)?.length ?? 0 },
+      ...branch([...ancestorIds, cbo.id]),
+    ]);
+  return branch([]);
+}

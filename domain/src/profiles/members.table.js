@@ -1,3 +1,4 @@
+import { hasOpenLoans, hasTransactions } from "../books/dealings.js";
 import { changedFields } from "../records/changedFields.js";
 import { defineRecord } from "../records/defineRecord.js";
 import { coded, field } from "../records/fields.js";
@@ -62,6 +63,13 @@ async function rollProblems({ row, before, view }) {
   ];
 }
 
+const leavingProblem = async ({ row, before, view, today }) =>
+  row.left_on &&
+  before &&
+  !before.left_on &&
+  (await hasOpenLoans(view, row, today)) &&
+  problem("MEMBER_OWES", "left_on");
+
 export const members = defineRecord({
   table: "members",
   scope: "cbo",
@@ -83,7 +91,11 @@ export const members = defineRecord({
     const cbo = await context.view.get("cbos", context.row.cbo_id);
     if (!cbo) return [problem("MISSING_OWNER")];
     if (cbo.type !== "SHG") return [problem("MEMBERS_JOIN_SHGS")];
-    return [...dateProblems(context, cbo), ...(await rollProblems(context))];
+    return [...dateProblems(context, cbo), ...(await rollProblems(context)), await leavingProblem(context)];
   },
-  checkDelete: async ({ row, view }) => [(await loadPostsOf(view, row)).length > 0 && problem("MEMBER_HAS_POSTS")],
+  checkDelete: async ({ row, view }) => [
+    (await hasTransactions(view, row))
+      ? problem("MEMBER_HAS_TRANSACTIONS")
+      : (await loadPostsOf(view, row)).length > 0 && problem("MEMBER_HAS_POSTS"),
+  ],
 });

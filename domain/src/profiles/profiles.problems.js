@@ -5,6 +5,7 @@ export const profileProblems = {
   PARENT_WRONG_TYPE: "The parent federation must be a {{type}}.",
   PARENT_NOT_YOURS: "Choose a federation that is assigned to you.",
   PARENT_OTHER_SET: "A practice set cannot be mixed with other CBOs. Choose another federation.",
+  PARENT_IS_FIXED: "This CBO has savings or loans with its federation, so it cannot move to another.",
   TYPE_IS_FIXED: "The type cannot change once a CBO has members, office bearers, meetings or loans.",
   CBO_IN_USE: "Only a draft with no members, office bearers, meetings or loans can be deleted.",
   EDIT_NEEDS_REVIEW: "A changed profile must be submitted for review again.",
@@ -13,6 +14,8 @@ export const profileProblems = {
   MEMBERS_JOIN_SHGS: "Add her to her SHG. The members of a VO or CLF are its CBOs.",
   MEMBER_NOT_IN_CBO: "Choose a member of this CBO, or of an SHG under it.",
   MEMBER_HAS_POSTS: "She is or was an office bearer. Record her leaving, or delete her posts first.",
+  MEMBER_HAS_TRANSACTIONS: "She appears in the books, so she cannot be deleted. Record her leaving instead.",
+  MEMBER_OWES: "She still has a loan. It must be closed before she leaves.",
   EARLIER_THAN_FORMATION: "This date cannot be before the CBO was formed.",
   LEFT_BEFORE_JOINING: "The leaving date cannot be before she joined.",
   ID_ALREADY_IN_SHG: "{{name}} in this SHG already has this ID number.",
@@ -20,6 +23,7 @@ export const profileProblems = {
 
   BEARER_HAS_LEFT: "{{name}} has left her SHG. Choose another member, or give the date that the term ended.",
   TERM_ENDS_BEFORE_START: "A term cannot end before it starts.",
+  TERM_OVERLAPS: "Someone else holds this post during these dates. Change the dates, or end her term first.",
   DUPLICATE_TWO_POSTS: "Duplicate: she is also {{post}} of {{cbo}}. One member cannot hold two posts in a CBO.",
   DUPLICATE_SAME_ID: "Duplicate: the same ID number is also {{post}} of {{cbo}}.",
   DUPLICATE_TOO_MANY_CBOS: "Duplicate: she is also {{post}} of {{cbo}}, and holds posts in more than {{max}} CBOs.",
@@ -47,7 +51,7 @@ export const profileProblems = {
   REAL_ID_LEFT_OUT: "Her ID number looks real, so she is added without it.",
   ROW_REPEATED: "Row {{line}} is the same member.",
   ROW_OF_OTHER_SHG: "This row is for {{name}}. To import several SHGs, start from the list of CBOs.",
-  SHG_NOT_NAMED: 'The row does not say which SHG. Choose one above, or add an "SHG Name" column.',
+  SHG_NOT_NAMED: 'The row does not say which SHG. Add an "SHG Name" column, or import from its profile.',
   SHG_NAME_SHARED: "More than one SHG is called {{name}}. Add a Village column, or import from that SHG's profile.",
   SHG_NOT_FOUND: "{{name}} is not on this phone. Download it, or give its Village and Formation Date to create it.",
 };

@@ -1,4 +1,5 @@
 // An office bearer's term includes `from` and excludes `to`.
+import { refusal } from "../records/problem.js";
 
 export const POSTS = ["president", "secretary", "treasurer"];
 
@@ -13,12 +14,23 @@ export const holderOf = (bearers, post, day) =>
 export const nextTermStart = ({ cbo, bearers, post, member, today }) =>
   bearers.some((bearer) => bearer.post === post) ? today : [cbo.formation_date, member?.joined_on ?? ""].sort().at(-1);
 
-/** The terms that `successor` takes over from, each ended on the day that hers starts. */
-export const handedOverTo = (successor, bearers) =>
-  bearers
-    .filter((bearer) => bearer.id !== successor.id && bearer.post === successor.post)
-    .filter((bearer) => holdsPostOn(bearer, successor.from))
-    .map((bearer) => ({ ...bearer, to: successor.from }));
+const overlap = (one, other) =>
+  [one, other].every((term) => !hasEndedBy(term, one.from) && !hasEndedBy(term, other.from));
+
+const rivalsOf = (bearer, bearers) =>
+  bearers.filter((other) => other.id !== bearer.id && other.post === bearer.post && overlap(bearer, other));
+
+/** Whom a new, running term takes over from. */
+export const predecessorOf = (successor, bearers, today) =>
+  hasEndedBy(successor, today) ? undefined : rivalsOf(successor, bearers).find(({ from }) => from <= successor.from);
+
+/** The rows to save so that a post has one holder at a time: a new term ends the one before it. */
+export function withHandover(bearer, bearers, today) {
+  const isNew = !bearers.some(({ id }) => id === bearer.id);
+  const predecessor = isNew ? predecessorOf(bearer, bearers, today) : undefined;
+  if (rivalsOf(bearer, bearers).some((rival) => rival !== predecessor)) throw refusal("TERM_OVERLAPS", "from");
+  return predecessor ? [{ ...predecessor, to: bearer.from }, bearer] : [bearer];
+}
 
 /** A leaving member's posts, ended on her last day. */
 export const endedOn = (day, bearers) =>

@@ -1,6 +1,6 @@
 // Finds the table in a sheet as offices keep it: under a title, among blank rows and totals, with headings of their own.
 import { refusal } from "../records/problem.js";
-import { foldName, tidyTyped } from "../values/index.js";
+import { foldName } from "../values/index.js";
 
 export const MAX_SHEET_BYTES = 5 * 1_048_576;
 export const MAX_SHEET_ROWS = 5000;
@@ -13,6 +13,8 @@ export const MAX_SHEET_LINES = 2 * MAX_SHEET_ROWS + MAX_ROWS_ABOVE_HEADINGS;
 const TOTAL = /^(?:(?:grand |sub ?)?totals?|कुल(?: योग)?|योग) ?:?$/i;
 // What a file that is not UTF-8 turns into, and what Excel leaves of Hindi when it saves one.
 const LOST_LETTERS = /\uFFFD|\?{2}/;
+
+const tidyCell = (text = "") => text.replace(/\s+/g, " ").trim();
 
 /** Case, punctuation, a possessive and a hint in brackets make no difference to a heading. */
 const headingKey = (text) =>
@@ -53,13 +55,13 @@ export function readTable(grid, columns) {
   if (grid.length > MAX_SHEET_LINES) throw tooLong();
   if (grid.every((row) => row.every((cell) => !cell.trim()))) throw refusal("SHEET_EMPTY");
   const { at, found } = findHeadings(grid, columns);
-  const headings = grid[at].map(tidyTyped);
+  const headings = grid[at].map(tidyCell);
   const rows = [];
   for (let line = at + 2; line <= grid.length; line += 1) {
     const row = grid[line - 1];
-    const texts = found.map(({ index }) => tidyTyped(row[index]));
+    const texts = found.map(({ index }) => tidyCell(row[index]));
     const repeatsHeadings = found.every(({ index }, place) => texts[place] === headings[index]);
-    const isTotal = row.slice(0, 3).some((cell) => TOTAL.test(cell.trim()));
+    const isTotal = row.some((cell) => TOTAL.test(cell.trim()));
     if (!texts.some(Boolean) || repeatsHeadings || isTotal) continue;
     if (texts.some((text) => LOST_LETTERS.test(text))) throw refusal("SHEET_LETTERS_LOST", undefined, { line });
     const cells = Object.fromEntries(Object.keys(columns).map((name) => [name, ""]));

@@ -27,9 +27,11 @@ export function followedStatus(task, table, row) {
     const isOpen = task.status !== "done";
     return { returned: "returned", approved: "done", submitted: isOpen ? "in_progress" : undefined }[row.status];
   }
-  if (table === "meetings" && row.status === "submitted") {
+  if (table === "meetings" && row.status === "submitted" && task.kind !== "documents") {
     const isAskedFor = isOn(task, "meeting", row.id) || (isOn(task, "cbo", row.cbo_id) && task.kind === "meeting");
     return isAskedFor ? "done" : undefined;
   }
   return undefined;
 }
+
+export const withTaskStatus = (task, status, today) => ({ ...task, status, done_on: status === "done" ? today : null });

@@ -10,7 +10,7 @@ const { required } = field;
 export const TASK_STATUSES = ["pending", "in_progress", "returned", "done"];
 
 /** What is to be done with a task's CBO, which decides the screen that it opens and what finishes it. */
-export const TASK_KINDS = ["profile", "meeting", "other"];
+export const TASK_KINDS = ["profile", "meeting", "documents", "other"];
 
 export const assignmentId = (userId, cboId) => stableId("assignment", userId, cboId);
 
@@ -33,15 +33,19 @@ const briefFields = {
   assignee_id: required(field.id()),
   title: required(field.text(200)),
   kind: field.oneOf(TASK_KINDS),
-  /** `cbo`, `member`, `meeting` or `loan`. */
+  /** `exercise`, or a table's name in the singular, such as `cbo` or `meeting`. */
   target_type: field.text(40),
   target_id: field.id(),
   due: field.day(),
 };
 
+/** Whoever plans a module for an SHG gives herself its task. */
+const isOwnPlan = (task, actor) => task.assignee_id === actor.id && task.target_type === "capacity_plan_item";
+
 /** The assignee reports progress. Only a supervisor sets or returns the work. */
 const mayWriteTask = ({ row, before, actor }) =>
   isSupervising(actor) ||
+  (isOwnPlan(row, actor) && isOwnPlan(before ?? row, actor)) ||
   (Boolean(before) &&
     changedFields(before, row, Object.keys(briefFields)).length === 0 &&
     (row.status !== "returned" || before.status === "returned"));
@@ -50,9 +54,9 @@ const tasks = defineRecord({
   table: "tasks",
   scope: "user",
   home: (row) => row.assignee_id,
-  fields: { ...briefFields, status: required(field.oneOf(TASK_STATUSES)).default("pending") },
+  fields: { ...briefFields, status: required(field.oneOf(TASK_STATUSES)).default("pending"), done_on: field.day() },
   mayWrite: mayWriteTask,
-  mayDelete: supervisors,
+  mayDelete: ({ row, actor }) => isSupervising(actor) || isOwnPlan(row, actor),
 });
 
 export const taskTables = [assignments, tasks];

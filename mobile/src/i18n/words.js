@@ -13,6 +13,7 @@ const paramsInWords = (params = {}) => ({
   ...params,
   ...(params.from && { from: inWords(params.from) }),
   ...(params.to && { to: inWords(params.to) }),
+  ...(params.post && { post: inWords(params.post) }),
   ...(params.choices && { choices: params.choices.split(", ").map(inWords).join(", ") }),
 });
 

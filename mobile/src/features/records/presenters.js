@@ -3,10 +3,12 @@
 import { definitionOf } from "@cooperative-erp/domain";
 import { t } from "../../i18n";
 import { documentPresenters } from "../documents/presenters";
+import { profilePresenters } from "../profiles/presenters";
 
 const PRESENTERS = {
   // One line an area.
   ...documentPresenters,
+  ...profilePresenters,
 };
 
 /** `{ title, route }` for any row. With no presenter, it is named by its table and has no route. */

@@ -1,1 +1,29 @@
-export const profilesRoutes = [];
+import { MemberFormScreen } from "../../screens/members/MemberFormScreen";
+import { MemberImportScreen } from "../../screens/members/MemberImportScreen";
+import { BearerFormScreen } from "../../screens/profiles/BearerFormScreen";
+import { CboDownloadScreen } from "../../screens/profiles/CboDownloadScreen";
+import { CboFormScreen } from "../../screens/profiles/CboFormScreen";
+import { CboProfileScreen } from "../../screens/profiles/CboProfileScreen";
+import { CbosScreen } from "../../screens/profiles/CbosScreen";
+
+export const profilesRoutes = [
+  {
+    name: "Cbos",
+    component: CbosScreen,
+    titleKey: "profiles.list.title",
+    path: "cbos",
+    tab: { icon: "account-group-outline", order: 2 },
+  },
+  {
+    name: "CboDownload",
+    component: CboDownloadScreen,
+    titleKey: "download.title",
+    path: "download",
+    menu: { icon: "cloud-download-outline", order: 10 },
+  },
+  { name: "CboForm", component: CboFormScreen, titleKey: "tables.cbos", path: "cbo-form" },
+  { name: "CboProfile", component: CboProfileScreen, titleKey: "tables.cbos", path: "cbos/:cboId" },
+  { name: "MemberForm", component: MemberFormScreen, titleKey: "tables.members", path: "cbos/:cboId/member" },
+  { name: "BearerForm", component: BearerFormScreen, titleKey: "tables.office_bearers", path: "cbos/:cboId/bearer" },
+  { name: "MemberImport", component: MemberImportScreen, titleKey: "import.title", path: "import-members" },
+];

@@ -1,0 +1,16 @@
+import { DocumentsTab } from "../documents/DocumentsTab";
+import { MembersTab } from "../members/MembersTab";
+import { OverviewTab } from "./OverviewTab";
+
+/** The tabs of a profile, in order. Each takes `{ cbo }`, and is named by `profiles.tabs.<name>`. */
+export const PROFILE_TABS = {
+  overview: OverviewTab,
+  members: MembersTab,
+  // meetings
+
+  // loans
+
+  documents: DocumentsTab,
+
+  // evaluation, plan
+};
