@@ -63,7 +63,7 @@ function MemberForm({ navigation, onNext, isNext, seatsTaken, ...data }) {
       subtitle={cbo.name}
       footer={footer}
     >
-      <FormNotices form={form} cbo={cbo} />
+      <FormNotices cbo={cbo} />
       {!member && seatsTaken >= SHG_MAX_MEMBERS && <Notice tone="warning" message={t("members.full")} />}
       <Card>
         <TextField form={form} name="name" autoCapitalize="words" autoComplete="off" autoFocus={isNext} />

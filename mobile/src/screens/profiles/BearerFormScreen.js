@@ -53,7 +53,7 @@ function BearerForm({ navigation, ...data }) {
   );
   return (
     <Screen narrow subtitle={cbo.name} footer={footer}>
-      <FormNotices form={form} cbo={cbo} />
+      <FormNotices cbo={cbo} />
       <Card>
         <ChoiceField form={form} name="post" options={optionsOf(POSTS)} onChange={form.suggestStart} />
         <SelectField

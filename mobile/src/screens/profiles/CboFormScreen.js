@@ -112,7 +112,7 @@ function CboForm({ navigation, params, cbo, federations, villages, members }) {
         </>
       }
     >
-      <FormNotices form={form} cbo={cbo} />
+      <FormNotices cbo={cbo} />
       <Card title={t("profiles.form.basics")}>
         <ChoiceField
           form={form}

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Button, DraftNotice, EmptyState, Notice, QueryState, Row, Screen } from "../../components";
+import { Button, EmptyState, Notice, QueryState, Row, Screen } from "../../components";
 import { partText } from "../../features/profiles/words";
 import { CboGate } from "../../features/records";
 
@@ -50,12 +50,11 @@ export function ReturnNotice({ cbo, onFix }) {
   );
 }
 
-/** What to know before editing: that a draft came back, or what a change does to the profile's review. */
-export function FormNotices({ form, cbo }) {
+/** What to know before editing: why it was returned, or what a change does to the profile's review. */
+export function FormNotices({ cbo }) {
   const { t } = useTranslation();
   return (
     <>
-      <DraftNotice form={form} />
       {cbo && <ReturnNotice cbo={cbo} />}
       {cbo?.status === "approved" && <Notice message={t("profiles.form.reviewedAgain")} />}
     </>
