@@ -1,7 +1,7 @@
 import { definitionOf, isId } from "@cooperative-erp/domain";
 import { useTranslation } from "react-i18next";
 import { currentDevice } from "../../services/device";
-import * as repairs from "../../services/sync/repairs";
+import * as conflicts from "../../services/sync/conflicts";
 import { presentRow } from "../records/presenters";
 import { view as deviceView } from "../records/records";
 import { useLiveQuery } from "../records/useLiveQuery";
@@ -9,7 +9,7 @@ import { fieldLabel, fieldLines, shownAs } from "./fieldWords";
 import { readOutbox } from "./useOutbox";
 
 /** Stages, offline, a conflict between the row as it is now and the fields in `theirs`, as changed by `byName`. */
-export const stageConflict = (scene) => repairs.stageConflict(currentDevice().store, scene);
+export const stageConflict = (scene) => conflicts.stageConflict(currentDevice().store, scene);
 
 /** Pass a live query's `view` to have it run again when the answer changes. */
 export async function hasConflict(table, id, view = deviceView) {
@@ -37,7 +37,7 @@ function describeFields(view, { op: { table }, mine, theirs, differing }) {
 
 async function readConflict(view, table, rowId) {
   await readOutbox(view);
-  const conflict = await repairs.readConflict(currentDevice().store, { table, row_id: rowId });
+  const conflict = await conflicts.readConflict(currentDevice().store, { table, row_id: rowId });
   if (!conflict) return null;
   const { op, theirChange } = conflict;
   await view.list(table, op.home);
@@ -58,5 +58,5 @@ export function useConflict(table, rowId) {
 /** `keep` is "mine", "theirs", or the names of the shown fields to take from mine. */
 export function resolveConflict(conflict, keep) {
   const choice = Array.isArray(keep) ? conflict.differing.filter((name) => keep.includes(shownAs(name))) : keep;
-  return repairs.resolveConflict(currentDevice().store, conflict, choice);
+  return conflicts.resolveConflict(currentDevice().store, conflict, choice);
 }

@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 import { currentDevice } from "../../services/device";
 import { editIds, readWaiting, WAITING } from "../../services/store/holdings";
-import * as repairs from "../../services/sync/repairs";
+import { removeCbos as removeFrom } from "../../services/sync/download";
 import { useLiveQuery } from "../records/useLiveQuery";
 
 const NONE = { held: [], waiting: [] };
@@ -13,7 +13,7 @@ export const downloadCbos = (cboIds) => currentDevice().download(cboIds);
 /** Takes CBOs off this device only. Refused while one has unsent changes. */
 export async function removeCbos(cboIds) {
   for (const check of removalChecks) await check(cboIds);
-  await repairs.removeCbos(currentDevice().store, cboIds);
+  await removeFrom(currentDevice().store, cboIds);
 }
 
 /** `check(cboIds)` throws a Refusal to keep CBOs that have unsent work outside the outbox. */

@@ -2,7 +2,7 @@ import { useStore } from "zustand";
 import { currentDevice, sessions } from "../../services/device";
 import { readState, STATE } from "../../services/store/syncState";
 import { syncDevice } from "../../services/sync/autoSync";
-import * as repairs from "../../services/sync/repairs";
+import { retryOps } from "../../services/sync/repairs";
 import { useLiveQuery } from "../records/useLiveQuery";
 
 export { afterEachSync } from "../../services/sync/autoSync";
@@ -12,7 +12,7 @@ export const { setWorkOffline } = sessions;
 /** Syncs at her asking, which also retries what the server failed to answer. Rejects if it could not finish. */
 export async function syncNow({ sending = true, fetching = true } = {}) {
   const device = currentDevice();
-  if (sending) await repairs.retryOps(device.store, (op) => !op.refused);
+  if (sending) await retryOps(device.store, (op) => !op.refused);
   await syncDevice(device, { sending, fetching, byHand: true });
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { currentDevice } from "../../services/device";
 import { rowKey, sendableOps } from "../../services/store/outbox";
 import { readState } from "../../services/store/syncState";
-import * as repairs from "../../services/sync/repairs";
+import { discardOps, opsLostWith, retryOps } from "../../services/sync/repairs";
 import { readSetAside, SET_ASIDE, survivesReset } from "../../services/sync/resets";
 import { readRecentlySent, SENT } from "../../services/sync/sentLog";
 import { presentRow } from "../records/presenters";
@@ -64,7 +64,7 @@ export function useOpPresentation(op) {
 
 export async function retryChange({ op }) {
   const device = currentDevice();
-  await repairs.retryOps(device.store, (other) => rowKey(other) === rowKey(op));
+  await retryOps(device.store, (other) => rowKey(other) === rowKey(op));
   // If it cannot go now it is queued, and the tab says why.
   await device.sync().catch(() => {});
 }
@@ -72,7 +72,7 @@ export async function retryChange({ op }) {
 /** How many other rows' changes would be given up with this one. */
 export async function countDependants({ op }) {
   const { ops } = await currentDevice().store.outbox();
-  return groupBy(repairs.opsLostWith(op, ops), rowKey).size - 1;
+  return groupBy(opsLostWith(op, ops), rowKey).size - 1;
 }
 
-export const discardChange = ({ op }) => repairs.discardOps(currentDevice().store, op);
+export const discardChange = ({ op }) => discardOps(currentDevice().store, op);

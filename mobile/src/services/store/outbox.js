@@ -20,7 +20,8 @@ export const rowAfter = (op, userId, at = op.at) =>
 
 /** A refused move did not happen: the row goes back to a status in which it can be corrected. */
 function statusAfterRefusal({ table, status_before, payload }) {
-  return status_before ?? (definitionOf(table).moves.new.draft ? "draft" : payload.status);
+  const startsAsDraft = definitionOf(table).schema.fields.status.getDefault() === "draft";
+  return status_before ?? (startsAsDraft ? "draft" : payload.status);
 }
 
 /** The unsent ops on one row. While it `covers` the server's copy, readers get its `row` instead. */
@@ -28,7 +29,7 @@ function toChain(ops, userId) {
   const [first, last] = [ops[0], ops.at(-1)];
   const covers = first.state !== "conflict" && !(first.refused && first.op === "delete");
   const row = rowAfter(last, userId);
-  if (row && covers && first.refused && definitionOf(first.table).moves) row.status = statusAfterRefusal(first);
+  if (row?.status && covers && first.refused) row.status = statusAfterRefusal(first);
   return { ops, first, last, home: first.home, covers, row };
 }
 

@@ -89,7 +89,8 @@ export async function queueWrites(tx, { user, today, now, locator, ownRuns }, wr
       added.push(op);
       outbox.add(op);
       runs.set(key, { from: ownRun?.to === version ? ownRun.from : version, to: version + 1 });
-      if (table === "cbos" && !before) await editIds(tx, HELD, { add: [id] });
+      // A row with a version is not new: it has left the device, and so have its members and books.
+      if (table === "cbos" && !before && !payload.version && on === undefined) await editIds(tx, HELD, { add: [id] });
     }
     saved.push(remove ? undefined : await view.get(table, id));
   }

@@ -1,6 +1,7 @@
 // Downloads waiting CBOs, several at a time. Each is committed whole, so an interruption loses only those in flight.
-import { definitionOf, groupBy, rowsOfPages } from "@cooperative-erp/domain";
-import { editIds, HELD, readHeld, readWaiting, WAITING } from "../store/holdings.js";
+import { definitionOf, groupBy, refusal, rowsOfPages } from "@cooperative-erp/domain";
+import { editIds, HELD, readHeld, readWaiting, releaseCbos, WAITING } from "../store/holdings.js";
+import { readOps } from "../store/outbox.js";
 import { storeCopies } from "../store/serverCopies.js";
 import { adoptPages, readHead, shelfKey } from "../store/shelves.js";
 import { readState } from "../store/syncState.js";
@@ -87,3 +88,10 @@ export async function addWaiting(tx, cboIds) {
   await editIds(tx, WAITING, { remove: waiting });
   await editIds(tx, WAITING, { add: [...cboIds.filter((id) => !held.has(id)), ...waiting] });
 }
+
+/** Takes CBOs off this device only. */
+export const removeCbos = (store, cboIds) =>
+  store.db.transact(async (tx) => {
+    if ((await readOps(tx)).some((op) => cboIds.includes(op.home))) throw refusal("UNSENT_WORK");
+    await releaseCbos(tx, cboIds);
+  });

@@ -9,6 +9,8 @@ import { adoptEpoch, expireSetAside } from "./resets.js";
 import { replaceAllCopies } from "./startOver.js";
 
 const PAGE_SIZE = 2000;
+// Enough for a full page on a 2G link.
+const TIMEOUT_MS = 60_000;
 
 async function readPosition(db) {
   const [{ epoch, history, since, resets }, held] = [await readState(db), await readHeld(db)];
@@ -39,7 +41,9 @@ export async function pullChanges({ store, api, block, patiently, report, onStar
 
   async function fetchPage(since, cbos) {
     report({ phase: "pull", done, total: null });
-    const page = await patiently(() => api.post("/sync/pull", { since, cbos, block, limit: PAGE_SIZE }));
+    const page = await patiently(() =>
+      api.post("/sync/pull", { since, cbos, block, limit: PAGE_SIZE }, { timeout: TIMEOUT_MS }),
+    );
     done += page.changes.length;
     // A newer server may have tables that this app does not know.
     return { withdrawn: [], ...page, changes: page.changes.filter((change) => definitionOf(change.table)) };
