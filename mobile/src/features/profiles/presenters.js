@@ -5,6 +5,7 @@ export const profilePresenters = {
   cbos: {
     title: (cbo) => cbo.name,
     route: (cbo) => ["CboProfile", { cboId: cbo.id }],
+    formRoute: (cbo) => ["CboForm", { cboId: cbo.id }],
   },
   members: {
     title: async (member, { view }) => joined(member.name, await nameOf(view, "cbos", member.cbo_id)),

@@ -1,5 +1,6 @@
 // How each table's rows are named and opened, wherever they are listed outside their own screens.
 // An area gives `{ table: { title: async (row, { view, t }) => words, route: (row, home) => [name, params] } }`.
+// It adds a `formRoute` where the row is corrected on another screen than the one that shows it.
 import { definitionOf } from "@cooperative-erp/domain";
 import { t } from "../../i18n";
 import { documentPresenters } from "../documents/presenters";
@@ -17,5 +18,10 @@ export async function presentRow(table, row, view, knownHome) {
   const tableName = t(`tables.${table}`);
   if (!presenter || !row) return { title: row?.name ? `${tableName}: ${row.name}` : tableName };
   const home = knownHome ?? (await definitionOf(table).home(row, view));
-  return { title: await presenter.title(row, { view, t }), route: await presenter.route?.(row, home) };
+  const route = await presenter.route?.(row, home);
+  return {
+    title: await presenter.title(row, { view, t }),
+    route,
+    formRoute: presenter.formRoute?.(row, home) ?? route,
+  };
 }

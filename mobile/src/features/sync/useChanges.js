@@ -56,8 +56,8 @@ export function useOpPresentation(op) {
   const { i18n } = useTranslation();
   async function present(view) {
     const row = await view.get(op.table, op.row_id);
-    const { title, route } = await presentRow(op.table, row ?? op.payload, view, op.home);
-    return { title, route: row && route };
+    const presented = await presentRow(op.table, row ?? op.payload, view, op.home);
+    return row ? presented : { title: presented.title };
   }
   return useLiveQuery(present, [op, i18n.language], { keepData: true });
 }

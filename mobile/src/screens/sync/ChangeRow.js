@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { askToConfirm, Body, Button, Caption, ListRow, StatusChip } from "../../components";
+import { askToConfirm, Body, Button, Caption, ListRow, Row, StatusChip } from "../../components";
 import { fieldLabel } from "../../features/sync/fieldWords";
 import { countDependants, discardChange, retryChange, useOpPresentation } from "../../features/sync/useChanges";
 import { formatInstant, problemText } from "../../i18n";
+
+const NOT_HERS_TO_FIX = ["OUT_OF_SCOPE", "FORBIDDEN"];
 
 function reasonsOf({ op, problems }) {
   const reason = (problem) =>
@@ -17,8 +19,8 @@ export function ChangeRow({ change }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { op, state, kind, problems, isHeldUp } = change;
-  const { title = t(`tables.${op.table}`), route } = useOpPresentation(op).data ?? {};
-  const open = (params) => navigation.navigate(route[0], { ...route[1], ...params });
+  const { title = t(`tables.${op.table}`), route, formRoute } = useOpPresentation(op).data ?? {};
+  const open = ([name, params], focus) => navigation.navigate(name, focus ? { ...params, focus } : params);
   const compare = () => navigation.navigate("Conflict", { table: op.table, rowId: op.row_id });
 
   async function discard() {
@@ -33,12 +35,12 @@ export function ChangeRow({ change }) {
   );
   const errorActions = problems && (
     <>
-      {state === "refused" && route && (
+      {state === "refused" && route && !NOT_HERS_TO_FIX.includes(problems[0].code) && (
         <Button
           compact
           icon="pencil-outline"
           label={t("sync.fix")}
-          onPress={() => open({ focus: problems[0].field })}
+          onPress={() => open(problems[0].field in op.payload ? formRoute : route, problems[0].field)}
         />
       )}
       <Button compact variant="secondary" label={t("common.retry")} onPress={() => retryChange(change)} />
@@ -50,11 +52,14 @@ export function ChangeRow({ change }) {
     <ListRow
       testID={`change-${state}`}
       title={title}
-      subtitle={t(`sync.kind.${kind}`, { when: formatInstant(op.at) })}
-      trailing={<StatusChip status={state === "refused" ? "error" : state} label={t(`sync.state.${state}`)} />}
-      onPress={route && (() => open())}
+
+      onPress={route && (() => open(route))}
       actions={conflictActions || errorActions}
     >
+      <Row wrap>
+        <StatusChip status={state === "refused" ? "error" : state} label={t(`sync.state.${state}`)} />
+        <Caption>{t(`sync.kind.${kind}`, { when: formatInstant(op.at) })}</Caption>
+      </Row>
       {state === "conflict" && <Body>{t("sync.conflictHelp")}</Body>}
       {problems && <Body tone="danger">{reasonsOf(change)}</Body>}
       {isHeldUp && <Caption>{t("sync.heldUp")}</Caption>}

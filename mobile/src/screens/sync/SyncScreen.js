@@ -51,7 +51,7 @@ export function SyncScreen() {
             <Heading style={styles.heading}>{t(`sync.section.${item.key}`)}</Heading>
           )
         }
-        empty={{ icon: "tray", title: t("sync.empty.title"), message: t("sync.empty.message") }}
+        empty={{ icon: "cloud-upload-outline", title: t("sync.empty.title"), message: t("sync.empty.message") }}
       />
     </Screen>
   );

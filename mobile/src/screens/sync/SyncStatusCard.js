@@ -11,6 +11,7 @@ import {
   Stack,
   Subheading,
   SwitchBox,
+  useIsWide,
 } from "../../components";
 import { useSession } from "../../features/session";
 import { setWorkOffline, syncNow, useDownloads, useSyncStatus } from "../../features/sync";
@@ -34,6 +35,25 @@ function Progress({ status: { phase, done, total, retry } }) {
   return <ProgressBar value={value} label={label} tone={retry > 0 ? "warning" : undefined} />;
 }
 
+function SyncButtons({ disabled }) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const Layout = isWide ? Row : Stack;
+  const half = { variant: "secondary", compact: !isWide, grow: !isWide, disabled };
+  return (
+    <Stack gap="sm">
+      <Layout gap="sm">
+        <Button icon="sync" label={t("sync.now")} disabled={disabled} onPress={() => syncNow()} />
+        <Row wrap>
+          <Button {...half} icon="arrow-up" label={t("sync.pushOnly")} onPress={() => syncNow({ fetching: false })} />
+          <Button {...half} icon="arrow-down" label={t("sync.pullOnly")} onPress={() => syncNow({ sending: false })} />
+        </Row>
+      </Layout>
+      {disabled && <Caption center={!isWide}>{t("sync.offlineFirst")}</Caption>}
+    </Stack>
+  );
+}
+
 export function SyncStatusCard({ changes }) {
   const { t } = useTranslation();
   const status = useSyncStatus();
@@ -41,7 +61,6 @@ export function SyncStatusCard({ changes }) {
   const workOffline = useSession((state) => state.workOffline);
   const { key, count, icon, tone } = headline(changes, status, workOffline);
   const { error, lastSyncedAt, clockAheadBy } = status;
-  const partial = { variant: "secondary", compact: true, grow: true, disabled: workOffline };
 
   return (
     <Card>
@@ -65,16 +84,7 @@ export function SyncStatusCard({ changes }) {
       {Math.abs(clockAheadBy) > HOUR_MS && (
         <Notice tone="warning" icon="clock-alert-outline" message={t("sync.wrongClock")} />
       )}
-      <Button
-        icon="sync"
-        label={t("sync.now")}
-        disabledReason={workOffline ? t("sync.offlineFirst") : undefined}
-        onPress={() => syncNow()}
-      />
-      <Row wrap>
-        <Button {...partial} icon="arrow-up" label={t("sync.pushOnly")} onPress={() => syncNow({ fetching: false })} />
-        <Button {...partial} icon="arrow-down" label={t("sync.pullOnly")} onPress={() => syncNow({ sending: false })} />
-      </Row>
+      <SyncButtons disabled={workOffline} />
       {status.phase && <Progress status={status} />}
       {downloads.running && (
         <ProgressBar
