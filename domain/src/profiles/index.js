@@ -19,3 +19,4 @@ export * from "./memberImport.js";
 export * from "./memberSheet.js";
 export * from "./profileChanges.js";
 export * from "./soundKey.js";
+export * from "./reviewSheet.js";

@@ -1,9 +1,11 @@
 // What a reviewer must look at: how a profile differs from the one last approved.
 import { changedFields } from "../records/changedFields.js";
-import { indexById } from "../values/index.js";
+import { indexById, sortBy } from "../values/index.js";
 import { CBO_PROFILE_FIELDS } from "./cbos.table.js";
 import { MEMBER_PROFILE_FIELDS } from "./members.table.js";
 import { BEARER_PROFILE_FIELDS } from "./officeBearers.table.js";
+import { inRegisterOrder } from "./membership.js";
+import { POSTS } from "./terms.js";
 
 /** The fields of each table that a supervisor approves. */
 export const REVIEWED_FIELDS = {
@@ -34,3 +36,21 @@ function rowChanges(table, approvedRows, currentRows) {
 /** Compares two `{ cbos, members, office_bearers }` of one CBO, giving `{ table, kind, row, fields }` for each row. */
 export const profileChanges = (approved, current) =>
   Object.keys(REVIEWED_FIELDS).flatMap((table) => rowChanges(table, approved[table], current[table]));
+
+const reviewedPart = (table) => (row) =>
+  Object.fromEntries(["id", ...REVIEWED_FIELDS[table]].map((name) => [name, row[name] ?? null]));
+
+/** All that a reviewer approves of a CBO, and nothing else, in a fixed order. */
+export async function loadReviewedProfile(view, cbo) {
+  const bearers = await view.list("office_bearers", cbo.id);
+  const rows = {
+    cbos: [cbo],
+    members: inRegisterOrder(await view.list("members", cbo.id)),
+    office_bearers: sortBy(
+      bearers,
+      ({ post }) => POSTS.indexOf(post),
+      ({ id }) => id,
+    ),
+  };
+  return Object.fromEntries(Object.entries(rows).map(([table, list]) => [table, list.map(reviewedPart(table))]));
+}

@@ -10,6 +10,9 @@ export const profileProblems = {
   CBO_IN_USE: "Only a draft with no members, office bearers, meetings or loans can be deleted.",
   EDIT_NEEDS_REVIEW: "A changed profile must be submitted for review again.",
 
+  REVIEW_OUT_OF_DATE: "This profile changed while you were reading it. Look it over again, then decide.",
+  ID_IN_TWO_SHGS: "{{name}} has the same ID as a member of {{cbo}}.",
+
   MEMBER_LIMIT: "Member limit reached: an SHG can have at most {{max}} members. Record a member's leaving first.",
   MEMBERS_JOIN_SHGS: "Add her to her SHG. The members of a VO or CLF are its CBOs.",
   MEMBER_NOT_IN_CBO: "Choose a member of this CBO, or of an SHG under it.",

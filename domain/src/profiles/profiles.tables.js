@@ -1,5 +1,6 @@
+import { profileApprovals } from "./approvals.table.js";
 import { cbos } from "./cbos.table.js";
 import { members } from "./members.table.js";
 import { officeBearers } from "./officeBearers.table.js";
 
-export const profileTables = [cbos, members, officeBearers];
+export const profileTables = [cbos, members, officeBearers, profileApprovals];

@@ -5,6 +5,10 @@ import { CboDownloadScreen } from "../../screens/profiles/CboDownloadScreen";
 import { CboFormScreen } from "../../screens/profiles/CboFormScreen";
 import { CboProfileScreen } from "../../screens/profiles/CboProfileScreen";
 import { CbosScreen } from "../../screens/profiles/CbosScreen";
+import { ReviewScreen } from "../../screens/review/ReviewScreen";
+import { ReviewsScreen } from "../../screens/review/ReviewsScreen";
+
+const roles = ["supervisor", "admin"];
 
 export const profilesRoutes = [
   {
@@ -26,4 +30,13 @@ export const profilesRoutes = [
   { name: "MemberForm", component: MemberFormScreen, titleKey: "tables.members", path: "cbos/:cboId/member" },
   { name: "BearerForm", component: BearerFormScreen, titleKey: "tables.office_bearers", path: "cbos/:cboId/bearer" },
   { name: "MemberImport", component: MemberImportScreen, titleKey: "import.title", path: "import-members" },
+  {
+    name: "Reviews",
+    component: ReviewsScreen,
+    titleKey: "review.title",
+    path: "reviews",
+    roles,
+    menu: { icon: "clipboard-check-outline", order: 11 },
+  },
+  { name: "Review", component: ReviewScreen, titleKey: "review.open", path: "reviews/:cboId", roles },
 ];

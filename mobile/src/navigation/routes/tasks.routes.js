@@ -1,3 +1,4 @@
+import { AssignScreen } from "../../screens/tasks/AssignScreen";
 import { TasksScreen } from "../../screens/tasks/TasksScreen";
 
 export const tasksRoutes = [
@@ -7,5 +8,13 @@ export const tasksRoutes = [
     titleKey: "tasks.title",
     path: "tasks",
     tab: { icon: "clipboard-list-outline", order: 1 },
+  },
+  {
+    name: "Assign",
+    component: AssignScreen,
+    titleKey: "assign.title",
+    path: "assign",
+    roles: ["supervisor", "admin"],
+    menu: { icon: "account-arrow-right-outline", order: 12 },
   },
 ];

@@ -35,7 +35,7 @@ export function TasksScreen({ navigation }) {
       </Stack>
       {supervises ? (
         <>
-          <Desk role={user.role} />
+          <Desk />
           <Tabs
             label={t("tasks.title")}
             options={["block", "mine"].map((value) => ({ value, label: t(`tasks.whose.${value}`) }))}

@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import { Body, Caption, Stack } from "../../components";
+import { fieldText } from "../../features/profiles/words";
+
+/** Each field's old and new value. With `isNew` there was no old one. */
+export function FieldChanges({ table, fields, names, isNew }) {
+  const { t } = useTranslation();
+  return fields.map(({ name, from, to }) => {
+    const [before, after] = [from, to].map((value) => fieldText(name, value, names) ?? t("history.blank"));
+    return (
+      <Stack key={name} gap="none">
+        <Caption>{t(`fields.${table}.${name}`)}</Caption>
+        <Body bold>{isNew ? after : before === after ? t("history.replaced") : `${before} → ${after}`}</Body>
+      </Stack>
+    );
+  });
+}
