@@ -60,13 +60,14 @@ async function loadBlockPlan(view) {
 /** The sessions of a month, and those overdue from any month. */
 export async function loadTrainingCalendar(view, month, today) {
   const { shgs, items } = await loadBlockPlan(view);
+  const users = indexById(await view.list("users"));
   const sessions = sortBy(items, planItemDay, (item) => shgs.get(item.cbo_id).name).map((item) => ({
     id: item.id,
     cbo_id: item.cbo_id,
     cbo_name: shgs.get(item.cbo_id).name,
     module: item.module,
     module_id: item.module_id,
-    assignee_id: item.assignee_id,
+    assignee_name: users.get(item.assignee_id)?.name,
     day: planItemDay(item),
     state: planItemState(item, today),
   }));

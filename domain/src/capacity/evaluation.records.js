@@ -27,7 +27,8 @@ function answerProblems(row) {
   return [row.total != null && row.total !== totalOfAnswers(row.answers) && problem("EVALUATION_TOTAL", "total")];
 }
 
-const authorOrSupervisor = ({ actor, before }) => !before || before.created_by === actor.id || isSupervising(actor);
+export const mayChangeEvaluation = ({ actor, before }) =>
+  !before || before.created_by === actor.id || isSupervising(actor);
 
 /** Which evaluation is the baseline is computed, so two phones can never each store one. */
 export const evaluations = defineRecord({
@@ -48,7 +49,7 @@ export const evaluations = defineRecord({
     note: field.text(1000),
     recorded_at: field.instant(),
   },
-  mayWrite: authorOrSupervisor,
-  mayDelete: authorOrSupervisor,
+  mayWrite: mayChangeEvaluation,
+  mayDelete: mayChangeEvaluation,
   check: ({ row, today }) => [row.date > today && problem("DATE_IN_FUTURE", "date"), ...answerProblems(row)],
 });

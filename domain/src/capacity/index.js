@@ -5,3 +5,7 @@ export * from "./plan.js";
 export * from "./progress.js";
 export * from "./questionnaires.js";
 export * from "./suggestions.js";
+export * from "./planTasks.js";
+export { mayChangeEvaluation } from "./evaluation.records.js";
+export { mayLeadSession, mayRemovePlanItem } from "./plan.records.js";
+export * from "./bulkSchedule.js";

@@ -2,6 +2,7 @@ import { defineRecord } from "../records/defineRecord.js";
 import { field } from "../records/fields.js";
 import { problem } from "../records/problem.js";
 import { admins, isSupervising } from "../records/roles.js";
+import { assignmentId } from "../tasks/tasks.tables.js";
 import { CAPACITY_GAPS } from "./questionnaires.js";
 
 const { required } = field;
@@ -24,10 +25,19 @@ export const trainingModules = defineRecord({
   mayWrite: admins,
 });
 
+/** A session can go only to someone who can open its SHG. */
+export async function mayLeadSession(view, user, cboId) {
+  if (!user?.active) return false;
+  if (isSupervising(user)) return true;
+  const assignment = await view.get("assignments", assignmentId(user.id, cboId));
+  return assignment ? !assignment.withdrawn : (await view.get("cbos", cboId))?.created_by === user.id;
+}
+
 async function assigneeProblem({ row, before, actor, view }) {
   if (!row.assignee_id || row.assignee_id === before?.assignee_id || row.assignee_id === actor.id) return false;
   if (!isSupervising(actor)) return problem("PLAN_ASSIGN_SELF", "assignee_id");
-  return !(await view.get("users", row.assignee_id))?.active && problem("PLAN_ASSIGNEE_UNKNOWN", "assignee_id");
+  const assignee = await view.get("users", row.assignee_id);
+  return !(await mayLeadSession(view, assignee, row.cbo_id)) && problem("PLAN_ASSIGNEE_UNKNOWN", "assignee_id");
 }
 
 async function attendeeProblem({ row, before, view }) {
@@ -38,6 +48,9 @@ async function attendeeProblem({ row, before, view }) {
   // Deleting as it goes also catches a member who is listed twice.
   return !row.attendee_ids.every((id) => allowed.delete(id)) && problem("INVALID_VALUE", "attendee_ids");
 }
+
+export const mayRemovePlanItem = ({ actor, row }) =>
+  isSupervising(actor) || (row.status === "planned" && row.created_by === actor.id);
 
 /** `module` is the title as it was when planned; `module_id` finds it in the catalogue. */
 export const capacityPlanItems = defineRecord({
@@ -54,7 +67,7 @@ export const capacityPlanItems = defineRecord({
     attendee_ids: field.list(field.id(), 100),
     note: field.text(1000),
   },
-  mayDelete: ({ actor, row }) => isSupervising(actor) || (row.status === "planned" && row.created_by === actor.id),
+  mayDelete: mayRemovePlanItem,
   check: async (context) => [
     context.row.done_on > context.today && problem("DATE_IN_FUTURE", "done_on"),
     await assigneeProblem(context),

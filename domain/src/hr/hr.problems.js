@@ -19,4 +19,5 @@ export const hrProblems = {
   LEAVE_TOO_LONG: "Ask for at most {{max}} days at a time.",
   LEAVE_OVERLAPS: "This overlaps the leave from {{from}} to {{to}}. Choose other days.",
   LEAVE_ON_DUTY: "{{date}} is logged as a duty day. Choose other days.",
+  SUCCESSOR_UNFIT: "Choose someone else who is serving in this block.",
 };

@@ -10,3 +10,4 @@ export * from "./measures.js";
 export * from "./register.js";
 export * from "./statement.js";
 export * from "./teamTable.js";
+export * from "./handover.js";

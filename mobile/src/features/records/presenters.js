@@ -3,12 +3,16 @@
 // It adds a `formRoute` where the row is corrected on another screen than the one that shows it.
 import { definitionOf } from "@cooperative-erp/domain";
 import { t } from "../../i18n";
+import { capacityPresenters } from "../capacity/presenters";
 import { documentPresenters } from "../documents/presenters";
+import { hrPresenters } from "../hr/presenters";
 import { profilePresenters } from "../profiles/presenters";
 
 const PRESENTERS = {
   // One line an area.
+  ...capacityPresenters,
   ...documentPresenters,
+  ...hrPresenters,
   ...profilePresenters,
 };
 

@@ -1,3 +1,5 @@
+import { EvaluationTab } from "../capacity/EvaluationTab";
+import { PlanTab } from "../capacity/PlanTab";
 import { DocumentsTab } from "../documents/DocumentsTab";
 import { MembersTab } from "../members/MembersTab";
 import { OverviewTab } from "./OverviewTab";
@@ -12,5 +14,6 @@ export const PROFILE_TABS = {
 
   documents: DocumentsTab,
 
-  // evaluation, plan
+  evaluation: EvaluationTab,
+  plan: PlanTab,
 };
