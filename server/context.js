@@ -1,0 +1,30 @@
+// What the services of one running server share. Routes get it as `req.ctx`, and services take it first.
+import { dayAt } from "@cooperative-erp/domain";
+import { LRUCache } from "lru-cache";
+import { DEFAULTS } from "./config/config.js";
+import { openDatabase } from "./config/database.js";
+import { migrate } from "./config/migrate.js";
+import { loadKeys } from "./config/secret.js";
+
+const BUNDLE_CACHE_BYTES = 64 * 1024 * 1024;
+const CACHED_BLOCKS = 100;
+
+export async function openContext(options) {
+  const config = { ...DEFAULTS, ...options };
+  const keys = await loadKeys(config.dataDir);
+  const db = await openDatabase(config);
+  await migrate(db).catch(async (error) => {
+    await db.close();
+    throw error;
+  });
+  return {
+    config,
+    keys,
+    db,
+    today: () => dayAt(config.now(), config.utcOffsetMinutes),
+    waitingPushes: new Map(),
+    // Both caches are checked against the database on each use, so processes that share one never disagree.
+    graphs: new LRUCache({ max: CACHED_BLOCKS }),
+    bundles: new LRUCache({ maxSize: BUNDLE_CACHE_BYTES, sizeCalculation: (bundle) => bundle.gzipped.length }),
+  };
+}

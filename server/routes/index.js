@@ -1,0 +1,15 @@
+import { authRoutes } from "./auth.routes.js";
+import { cboRoutes } from "./cbos.routes.js";
+import { healthRoutes } from "./health.routes.js";
+import { syncRoutes } from "./sync.routes.js";
+import { userRoutes } from "./users.routes.js";
+
+/** Each router declares its whole paths, and each route its own guards. */
+export const API_ROUTERS = [
+  syncRoutes,
+  cboRoutes,
+  authRoutes,
+  healthRoutes,
+  userRoutes,
+  // The busiest come first, since Express tries them in turn.
+];

@@ -1,0 +1,18 @@
+import { startServer } from "../../startServer.js";
+import { call, signIn } from "./client.js";
+
+export * from "./client.js";
+
+/** The stand-in, unless `options` say otherwise, with `signIn(phone)`, `newTrainee()`, `call` and what it `logged`. */
+export async function startTestServer(options) {
+  const logged = [];
+  const server = await startServer({ standIn: true, log: (line) => logged.push(line), ...options });
+  let trainees = 0;
+  return {
+    ...server,
+    logged,
+    call: (method, path, request) => call(server.url, method, path, request),
+    signIn: (phone, code) => signIn(server.url, phone, code),
+    newTrainee: () => signIn(server.url, String(9_100_000_000 + ++trainees)),
+  };
+}
