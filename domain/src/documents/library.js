@@ -1,5 +1,6 @@
 // Reads `documents` and `document_files` rows together, as the documents that people see.
 import { indexById } from "../values/index.js";
+import { isPastRestoring } from "./bin.js";
 import { cboIdOfOwner } from "./documents.tables.js";
 import { showsMemberFace } from "./kinds.js";
 
@@ -49,3 +50,14 @@ export const isExpired = (document, today) => Boolean(document.expires_on) && do
 
 /** `owner` is the member, CBO or meeting that the document belongs to. */
 export const awaitsConsent = (document, owner) => showsMemberFace(document) && owner?.storage_consent !== true;
+
+/** The ids of the documents whose time in the bin is over, with the earlier versions that no other document has. */
+export function purgeableIds(documents, today) {
+  const byId = indexById(documents);
+  const latest = latestVersions(documents);
+  const idsOf = (heads) => heads.flatMap((head) => [head, ...earlierVersions(head, byId)]).map(({ id }) => id);
+  const expired = latest.filter((head) => isPastRestoring(head, today));
+  if (expired.length === 0) return [];
+  const kept = new Set(idsOf(latest.filter((head) => !isPastRestoring(head, today))));
+  return [...new Set(idsOf(expired))].filter((id) => !kept.has(id));
+}

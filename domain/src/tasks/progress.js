@@ -27,7 +27,7 @@ export function followedStatus(task, table, row) {
     const isOpen = task.status !== "done";
     return { returned: "returned", approved: "done", submitted: isOpen ? "in_progress" : undefined }[row.status];
   }
-  if (table === "meetings" && row.status === "submitted" && task.kind !== "documents") {
+  if (table === "meetings" && row.status === "submitted") {
     const isAskedFor = isOn(task, "meeting", row.id) || (isOn(task, "cbo", row.cbo_id) && task.kind === "meeting");
     return isAskedFor ? "done" : undefined;
   }

@@ -1,5 +1,13 @@
 // A member's photo and a CBO's or meeting's resolution are chosen in the owner's own form, and saved along with it.
-import { gapTaskId, loadDocument, loadDocuments, newestVersion, OWNER_TABLES, refusal } from "@cooperative-erp/domain";
+import {
+  gapTaskId,
+  loadDocument,
+  loadDocuments,
+  newestVersion,
+  OWNER_TABLES,
+  refusal,
+  withTaskStatus,
+} from "@cooperative-erp/domain";
 import { today, view } from "../records";
 import { getSession } from "../session";
 import { findPart } from "./capture/parts";
@@ -24,7 +32,10 @@ export async function newDocumentWrites(part, details) {
   const row = { ...details, ...part, added_at: Date.now() };
   const task = await view.get("tasks", gapTaskId(getSession().user.id, row));
   const finishes = task && task.status !== "done";
-  return [{ table: "documents", row }, ...(finishes ? [{ table: "tasks", row: { ...task, status: "done" } }] : [])];
+  return [
+    { table: "documents", row },
+    ...(finishes ? [{ table: "tasks", row: withTaskStatus(task, "done", today()) }] : []),
+  ];
 }
 
 /** What to hand `saveRecords` for a row of `members`, `cbos` or `meetings` that has a photo or resolution field. */

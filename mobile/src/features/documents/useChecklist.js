@@ -17,12 +17,16 @@ export const useChecklist = (cboId) =>
         reader.list("users"),
       ]);
       const people = indexById(users);
-      const open = tasks.filter((task) => task.kind === "documents" && task.status !== "done");
-      const taskFor = ({ owner_id }, { kind }) =>
-        open.find((task) => task.target_id === owner_id && task.id === gapTaskId(task.assignee_id, { owner_id, kind }));
+      const open = tasks.filter(
+        (task) => task.kind === "documents" && task.target_id === cboId && task.status !== "done",
+      );
+      const assigneeIds = [...new Set(open.map((task) => task.assignee_id))];
+      const openIds = new Set(open.map((task) => task.id));
+      const assigneeOf = ({ owner_id }, { kind }) =>
+        people.get(assigneeIds.find((id) => openIds.has(gapTaskId(id, { owner_id, kind }))));
       return documentChecklist({ cbo, members, meetings, documents }, today()).map((line) => ({
         ...line,
-        papers: line.papers.map((paper) => ({ ...paper, assignee: people.get(taskFor(line, paper)?.assignee_id) })),
+        papers: line.papers.map((paper) => ({ ...paper, assignee: assigneeOf(line, paper) })),
       }));
     },
     [cboId],
@@ -60,8 +64,11 @@ export async function giveGapTasks(cbo, line, { user, assignment, reaches }, due
   for (const { kind } of line.papers.filter((paper) => paper.gap && !paper.assignee)) {
     const id = gapTaskId(user.id, { owner_id, kind });
     const title = t("documents.checklist.taskTitle", { kind: kindName(kind), name }).slice(0, 200);
-    const brief = { assignee_id: user.id, title, kind: "documents", target_type: owner_type, target_id: owner_id, due };
-    writes.push({ table: "tasks", row: { ...(await view.get("tasks", id)), id, ...brief, status: "pending" } });
+    const brief = { assignee_id: user.id, title, kind: "documents", target_type: "cbo", target_id: cbo.id, due };
+    writes.push({
+      table: "tasks",
+      row: { ...(await view.get("tasks", id)), id, ...brief, status: "pending", done_on: null },
+    });
   }
   await saveRecords(writes);
 }

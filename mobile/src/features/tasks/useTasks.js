@@ -25,10 +25,7 @@ async function routeOf(task) {
   const { target_type: type, target_id: id } = task;
   if (type === "exercise") return ["Exercise", { exerciseId: id }];
   if (type === "training_module") return ["Module", { moduleId: id }];
-  if (task.kind === "documents") {
-    const cboId = type === "cbo" ? id : (await view.get(`${type}s`, id))?.cbo_id;
-    return cboId && ["Documents", { cboId, ownerType: type, ownerId: id }];
-  }
+  if (task.kind === "documents") return ["Documents", { cboId: id, part: "checklist" }];
   if (type === "cbo")
     return ["CboProfile", { cboId: id, tab: taskKindOf(task) === "meeting" ? "meetings" : undefined }];
   const table = `${type}s`;

@@ -1,6 +1,7 @@
 import { isProof, isSupervising } from "@cooperative-erp/domain";
 import { useTranslation } from "react-i18next";
-import { Caption, Card, EmptyState, KeyValues, QueryState, Screen } from "../../components";
+import { StyleSheet } from "react-native";
+import { Caption, Card, EmptyState, KeyValues, QueryState, Screen, Stack, useIsWide } from "../../components";
 import { logAccess } from "../../features/documents/actions";
 import { addedAt } from "../../features/documents/library";
 import { useDocumentDetail } from "../../features/documents/useDocumentDetail";
@@ -36,19 +37,24 @@ function Facts({ detail: { document, cbo, author } }) {
 
 function Detail({ detail }) {
   const supervises = isSupervising(useUser());
+  const isWide = useIsWide();
   const { document, newest, earlier } = detail;
   if (newest.deleted_on && !supervises) return <DocumentNotices detail={detail} />;
   return (
     <>
       <DocumentNotices detail={detail} />
-      <Card gap="sm">
-        <DocumentChips entry={detail} />
-        <FileViewer file={document} name={documentName(document)} onOpen={() => logAccess([document], "opened")} />
-      </Card>
-      <DocumentActions detail={detail} />
-      <Facts detail={detail} />
-      {earlier.length > 0 && <EarlierVersions cboId={document.cbo_id} versions={earlier} />}
-      {supervises && isProof(document) && <AccessLog document={document} />}
+      <Stack gap="lg" style={isWide && styles.columns}>
+        <Card gap="sm" style={isWide && styles.viewer}>
+          <DocumentChips entry={detail} />
+          <FileViewer file={document} name={documentName(document)} onOpen={() => logAccess([document], "opened")} />
+        </Card>
+        <Stack gap="lg" style={isWide && styles.side}>
+          <DocumentActions detail={detail} />
+          <Facts detail={detail} />
+          {earlier.length > 0 && <EarlierVersions cboId={document.cbo_id} versions={earlier} />}
+          {supervises && isProof(document) && <AccessLog document={document} />}
+        </Stack>
+      </Stack>
     </>
   );
 }
@@ -58,11 +64,7 @@ function Loader({ cboId, documentId }) {
   const query = useDocumentDetail(cboId, documentId);
   const { document, owner } = query.data ?? {};
   return (
-    <Screen
-      narrow
-      title={document && documentName(document)}
-      subtitle={document && ownerName(document.owner_type, owner)}
-    >
+    <Screen title={document && documentName(document)} subtitle={document && ownerName(document.owner_type, owner)}>
       <QueryState query={query}>
         {(detail) =>
           detail ? (
@@ -85,3 +87,9 @@ export const DocumentScreen = ({ route: { params } }) => (
     <Loader {...params} />
   </CboGate>
 );
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", alignItems: "flex-start" },
+  viewer: { flex: 3 },
+  side: { flex: 2 },
+});

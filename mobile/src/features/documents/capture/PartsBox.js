@@ -1,5 +1,5 @@
 import { PDF } from "@cooperative-erp/domain";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components";
 import { PictureButtons } from "../../../components/camera/PictureButtons";
@@ -20,6 +20,9 @@ const MOST_PARTS = { photo: 1, card: 2, pages: 30 };
 export function PartsBox({ label, hideLabel, shape, value, onChange, error, noPdf }) {
   const { t } = useTranslation();
   const parts = value ?? [];
+  // Pages can be moved or removed while a new one is still being compressed.
+  const latest = useRef();
+  latest.current = parts;
   /** Pictures waiting for the editor: `{ bytes, replaces }`. An unmasked card is only ever here, in memory. */
   const [toEdit, setToEdit] = useState([]);
   const [failure, setFailure] = useState();
@@ -28,7 +31,8 @@ export function PartsBox({ label, hideLabel, shape, value, onChange, error, noPd
 
   async function keep({ bytes, replaces }, edits) {
     const part = await keepPicture(await (shape === "photo" ? asPhoto : asPage)(bytes, edits));
-    onChange(replaces ? parts.map((other) => (other.id === replaces.id ? part : other)) : [...parts, part]);
+    const { current } = latest;
+    onChange(replaces ? current.map((other) => (other.id === replaces.id ? part : other)) : [...current, part]);
     if (replaces) await dropParts([replaces]);
   }
 

@@ -32,8 +32,9 @@ export async function readPart({ id }) {
 }
 
 export async function dropParts(parts) {
-  const { shelf } = await deviceFiles();
-  for (const { id } of parts) await shelf.drop(id);
+  const { shelf, view } = await deviceFiles();
+  // A draft that outlived its save can still name a part that has become a document.
+  for (const { id } of parts) if (!(await view.get("documents", id))) await shelf.drop(id);
 }
 
 /** The one part that a document of `kind` is made from: several pictures, or a resolution's one, become a PDF. */

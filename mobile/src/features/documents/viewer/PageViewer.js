@@ -2,7 +2,7 @@ import { refusal } from "@cooperative-erp/domain";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { LoadingState, Notice, Stack } from "../../../components";
+import { LoadingState, Notice, Stack, useIsWide } from "../../../components";
 import { EmbeddedPage } from "../../../components/embedded/EmbeddedPage";
 import { errorText } from "../../../i18n";
 import { colors, radii } from "../../../theme";
@@ -18,7 +18,7 @@ async function keepThumbnail(id, opened) {
 
 export function PageViewer({ file, bytes, name }) {
   const { t } = useTranslation();
-  const height = Math.max(280, useWindowDimensions().height * 0.58);
+  const height = Math.max(280, useWindowDimensions().height * (useIsWide() ? 0.68 : 0.58));
   const [opened, setOpened] = useState();
   const [place, setPlace] = useState({ number: 1, zoom: 1 });
   const [failure, setFailure] = useState();
