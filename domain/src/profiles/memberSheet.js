@@ -76,7 +76,7 @@ function readMember({ line, cells }, { today, doubtfulDate }) {
   return {
     line,
     member: {
-      name: textOf("name"),
+      name: textOf("name") || null,
       relative_name: textOf("relative_name") || null,
       gender: read("gender", "GENDER_UNREADABLE", (text) => GENDER_WORDS.get(foldName(text)) ?? null) ?? "female",
       ...read("dob", "BIRTH_UNREADABLE", (text) => parseBirth(text, today)),

@@ -12,6 +12,7 @@ const VOWEL_SIGNS = lettersOf("ाa िi ीi ुu ूu ृri ेe ैai ोo �
 const toLatin = (text) =>
   text
     .replace(/ंह/g, "ng")
+    .replace(/ं(?=[प-भ])/g, "म्")
     .replace(/ज्ञ/g, "ग्य")
     .replace(/([क-ह])([ा-्])?/g, (_, letter, sign) => (CONSONANTS[letter] ?? "") + (VOWEL_SIGNS[sign] ?? "a"))
     .replace(/[\u0900-\u097F]/g, (letter) => VOWELS[letter] ?? " ");
@@ -24,7 +25,6 @@ const SAME_SOUNDS = [
   [/f/g, "p"],
   [/z/g, "j"],
   [/w/g, "v"],
-  [/m(?=[bp])/g, "n"],
   [/[ey]/g, "i"],
   [/o/g, "u"],
   [/([a-z])\1+/g, "$1"],

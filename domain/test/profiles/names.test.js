@@ -23,8 +23,9 @@ test.each([
   ["Rampur", "रामपुर"],
   ["Sangeeta", "संगीता"],
   ["Saraswati", "सरस्वती"],
+  ["Champa", "चंपा"],
   ["Asha", "आशा"],
-])("%s and %s find each other, at every keystroke in Latin letters", (latin, hindi) => {
+])("%s and %s find each other, and the first letters find it too", (latin, hindi) => {
   expect(finds(hindi, latin)).toBe(true);
   expect(finds(latin, hindi)).toBe(true);
   expect(finds(latin.slice(0, 2), hindi)).toBe(true);

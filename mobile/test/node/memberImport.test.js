@@ -40,7 +40,6 @@ const outcomes = ({ rows }) =>
 test.each([
   ["commas", csv(OFFICE_SHEET)],
   ["semicolons and a byte order mark", `\uFEFF${csv(OFFICE_SHEET, ";")}`],
-  ["Excel's Unicode text", Buffer.from(`\uFEFF${csv(OFFICE_SHEET, "\t")}`, "utf16le")],
   ["xlsx", workbook(OFFICE_SHEET, "xlsx")],
   ["xls", workbook(OFFICE_SHEET, "biff8")],
 ])("an office's sheet reads the same from %s", async (_, file) => {
@@ -120,6 +119,7 @@ test.each([
   ["SHEET_EMPTY", ""],
   ["SHEET_COLUMN_MISSING", "Village,DOB\nRampur,1980"],
   ["SHEET_LETTERS_LOST", "Name,DOB\n???? ????,1980"],
+  ["SHEET_UNREADABLE", Buffer.from(`\uFEFF${csv(OFFICE_SHEET, "\t")}`, "utf16le")],
   ["SHEET_UNREADABLE", workbook(OFFICE_SHEET, "xlsx").subarray(0, 900)],
 ])("a file is refused with %s", (code, file) => {
   expect(() => plan(file)).toThrow(code);

@@ -34,7 +34,7 @@ function PreviewRow({ row: { line, member, post, cbo, outcome, problems }, shows
   return (
     <ListRow
       tone={outcome === "error" ? "danger" : undefined}
-      title={t("import.row", { line, name: member.name })}
+      title={t("import.row", { line, name: member.name ?? "" })}
       subtitle={facts.filter(Boolean).join(" · ")}
       trailing={<Chip tone={OUTCOME_TONES[outcome]} label={t(`import.outcomes.${outcome}`)} />}
     >

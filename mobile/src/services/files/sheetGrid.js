@@ -1,7 +1,12 @@
 import { MAX_SHEET_COLUMNS, MAX_SHEET_LINES, refusal } from "@cooperative-erp/domain";
 import { read, SSF } from "@e965/xlsx";
+import { strFromU8 } from "fflate";
 
-const UTF_8 = 65001;
+// The first bytes of an .xlsx or .ods, and of an .xls. Anything else is taken for UTF-8 text.
+const WORKBOOK_SIGNATURES = ["80,75,3,4", "208,207,17,224"];
+// `raw` keeps a CSV's text as it is written, leading zeros and day-first dates included.
+const OPTIONS = { raw: true, dense: true, cellNF: true, sheetRows: MAX_SHEET_LINES + 1 };
+
 const twoDigits = (number) => String(number).padStart(2, "0");
 
 /** A date cell gives YYYY-MM-DD, so that no one's date format can swap its day and month. */
@@ -15,9 +20,11 @@ function cellText(cell, date1904) {
 }
 
 function readWorkbook(bytes) {
+  const text = WORKBOOK_SIGNATURES.includes(bytes.subarray(0, 4).join()) ? undefined : strFromU8(bytes);
+  // A picture or UTF-16 has NULs from its first line on.
+  if (text?.slice(0, 20).includes("\0")) throw refusal("SHEET_UNREADABLE");
   try {
-    // `raw` keeps a CSV's text as it is written, leading zeros and day-first dates included.
-    return read(bytes, { raw: true, dense: true, cellNF: true, codepage: UTF_8, sheetRows: MAX_SHEET_LINES + 1 });
+    return read(text ?? bytes, { ...OPTIONS, type: text === undefined ? "array" : "string" });
   } catch {
     throw refusal("SHEET_UNREADABLE");
   }
