@@ -4,15 +4,7 @@ import { describeFault } from "../utils/describeFault.js";
 import { isStorageFault } from "../utils/isStorageFault.js";
 import { changeOf, rowOf } from "./recordFormat.service.js";
 
-const MESSAGES = {
-  BAD_OP: "An op needs a known table, a UUID as row_id, upsert or delete as op, and a whole number as version.",
-  BAD_PAYLOAD: "An upsert needs a payload whose id, if it has one, is the op's row_id.",
-  EARLIER_OP_FAILED: "An earlier change to this record was not accepted.",
-  ROW_UNKNOWN: "The server has no such record.",
-  UNPROCESSABLE: "The server could not check this record.",
-};
-
-export const rejection = (code) => ({ status: "rejected", code, message: MESSAGES[code], problems: [] });
+export const rejection = (code) => ({ status: "rejected", code, message: problemMessage({ code }), problems: [] });
 
 function refused({ code, problems }) {
   const [first] = problems;

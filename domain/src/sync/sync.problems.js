@@ -1,4 +1,7 @@
+import { serverProblems } from "./server.problems.js";
+
 export const syncProblems = {
+  ...serverProblems,
   CONFLICT_OPEN: "Someone else changed this record too. Choose which version to keep on the Sync tab, then edit it.",
   STORAGE_WRITE_FAILED:
     "This was not saved, as the device's storage is full or not working. Free some space and try again.",

@@ -1,6 +1,8 @@
 // Invented records for the sync tests.
 import { cutOffId, dayAt, daysAfter, newId } from "@cooperative-erp/domain";
 
+export const OPENING_CASH = 500_000;
+
 export const daysAgo = (count) => daysAfter(dayAt(Date.now()), -count);
 
 export const newCbo = (fields) => ({
@@ -26,7 +28,7 @@ export const newMeeting = ({ cbo, members }, fields) => ({
 
 /** A loan that was already running at the cut-off, so it needs no approval. */
 export const runningLoan = ({ cbo, members }) => [
-  { table: "cut_offs", row: { id: cutOffId(cbo.id), cbo_id: cbo.id, date: daysAgo(400), cash: 500_000 } },
+  { table: "cut_offs", row: { id: cutOffId(cbo.id), cbo_id: cbo.id, date: daysAgo(400), cash: OPENING_CASH } },
   {
     table: "loans",
     row: {

@@ -1,6 +1,6 @@
 import { problem, PROBLEM_MESSAGES } from "@cooperative-erp/domain";
 
-/** Any failed call. `offline` means that the server was not reached; `problems` can be shown like a Refusal's. */
+/** Any failed call. `offline` means that the server was not reached; a code that has words gives `problems`. */
 export class ApiError extends Error {
   constructor({ code, message = PROBLEM_MESSAGES[code], status, details }) {
     super(message);
@@ -10,6 +10,6 @@ export class ApiError extends Error {
     this.details = details;
     this.offline = code === "OFFLINE";
     this.timeout = code === "TIMEOUT";
-    this.problems = details?.problems ?? (Array.isArray(details) && details[0]?.code ? details : [problem(code)]);
+    this.problems = details?.problems ?? (code in PROBLEM_MESSAGES ? [problem(code)] : undefined);
   }
 }

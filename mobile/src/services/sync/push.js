@@ -1,4 +1,5 @@
 // Sends the outbox in order, as many ops to a request as fit.
+import { problem } from "@cooperative-erp/domain";
 import { ApiError } from "../api/ApiError.js";
 import { editOutbox, readOps, sendableOps } from "../store/outbox.js";
 import { readState } from "../store/syncState.js";
@@ -28,7 +29,8 @@ function nextBatch(ops) {
 async function markFailed(tx, batch, error) {
   const ids = new Set(batch.map((op) => op.id));
   const failed = (await readOps(tx)).filter((op) => ids.has(op.id) && op.state === "queued");
-  await editOutbox(tx, { put: failed.map((op) => ({ ...op, state: "error", problems: error.problems })) });
+  const problems = error.problems ?? [problem("BAD_REPLY")];
+  await editOutbox(tx, { put: failed.map((op) => ({ ...op, state: "error", problems })) });
 }
 
 export async function pushOutbox({ store, api, block, patiently, report }) {

@@ -29,12 +29,12 @@ export async function recordResults(tx, userId, { results, updated_at }) {
   const { chainsOf } = indexOutbox(ops, userId);
   const resultById = new Map(results.map((result) => [result.id, result]));
   const [put, remove, sent, copies] = [[], [], [], []];
-  const [stuck, agreed] = [stuckOps(), new Set()];
+  const [stuck, settled] = [stuckOps(), new Set()];
 
   for (const op of ops.filter(({ practice }) => !practice)) {
     const result = resultById.get(op.id);
     const { table, home, row_id: id } = op;
-    if (agreed.has(rowKey(op))) remove.push(op);
+    if (settled.has(rowKey(op))) remove.push(op);
     else if (!result) continue;
     else if (result.status === "ok") {
       remove.push(op);
@@ -47,19 +47,33 @@ export async function recordResults(tx, userId, { results, updated_at }) {
       remove.push(op);
       put.push({ ...op, id: newId(), state: "queued" });
       stuck.add(op);
+    } else if (result.server?.op === "delete" && op.version === 0 && !op.replayed) {
+      // A new row with the id of a deleted one, such as a second cut-off, carries on from that one's version.
+      const chain = chainsOf(table).get(id).ops;
+      remove.push(...chain);
+      put.push(
+        ...chain.map((link, index) => ({
+          ...link,
+          id: newId(),
+          byPull: false,
+          version: result.server.version + index,
+        })),
+      );
+      settled.add(rowKey(op));
+      stuck.add(op);
     } else if (result.status === "conflict") {
       if (!op.byPull) copies.push(copyOfChange(result.server));
       const { op: kind, version, payload, created_by, updated_by, updated_at: at } = result.server;
       const server = { op: kind, version, payload, created_by, updated_by, updated_at: at };
       if (agrees(chainsOf(table).get(id).last, server)) {
-        agreed.add(rowKey(op));
+        settled.add(rowKey(op));
         remove.push(op);
       } else {
         put.push({ ...op, state: "conflict", server });
         stuck.add(put.at(-1));
       }
     } else {
-      const problems = result.problems ?? [problem(result.code)];
+      const problems = result.problems?.length > 0 ? result.problems : [problem(result.code)];
       put.push({ ...op, state: "error", refused: true, problems });
       stuck.add(op);
     }

@@ -69,9 +69,12 @@ function matchesByChance(op, mine, theirs) {
 async function queueWhatWasLost(tx, store, { mine, theirs, withdrawn }) {
   const { epoch } = await readState(tx);
   const loggedOps = (await takeSent(tx)).filter((op) => op.epoch === epoch || survivesReset(op));
-  const lostRows = opsForLostRows({ mine, theirs, loggedOps, withdrawn, store });
+  const queuedOps = await readOps(tx);
+  // A queued op may be one whose reply was lost, and whose row then came by pull.
+  const answeredOps = queuedOps.filter((op) => op.version < mine.get(rowKey(op))?.row.version);
+  const lostRows = opsForLostRows({ mine, theirs, loggedOps: [...loggedOps, ...answeredOps], withdrawn, store });
   const replays = [...loggedOps, ...lostRows].map((op) => ({ ...op, state: "queued", replayed: true, byPull: true }));
-  const put = [...replays, ...(await readOps(tx))].map((op, index) => ({
+  const put = [...replays, ...queuedOps].map((op, index) => ({
     ...op,
     seq: index + 1,
     epoch,

@@ -1,0 +1,23 @@
+// What the server answers with, beside the rules of the records.
+export const serverProblems = {
+  ACCOUNT_INACTIVE: "This account has been switched off. Ask your supervisor.",
+  BAD_REQUEST: "The request could not be read.",
+  HISTORY_CHANGED: "The server was restored from a backup. Pull before sending more.",
+  INTERNAL: "Something went wrong on the server.",
+  LAST_ADMIN: "At least one admin must stay active.",
+  NOT_FOUND: "This was not found.",
+  PHONE_TAKEN: "Another account has this mobile number.",
+  RANGE_NOT_SATISFIABLE: "That range lies outside the content.",
+  TOO_LARGE: "The request is too large.",
+  TOO_MANY_REQUESTS: "Too many requests. Wait a minute and try again.",
+  TOO_MANY_TRIES: "Too many tries for this number. Wait 10 minutes and try again.",
+  TRAINING_RESET: "This block's training data has been reset.",
+  UNAUTHENTICATED: "Sign in to continue.",
+  UNAVAILABLE: "The server cannot reach its storage. Try again shortly.",
+  WRONG_CODE: "That code is wrong or no longer valid. Check it, or ask for a new one.",
+  BAD_OP: "An op needs a known table, a UUID as row_id, upsert or delete as op, and a whole number as version.",
+  BAD_PAYLOAD: "An upsert needs a payload whose id, if it has one, is the op's row_id.",
+  EARLIER_OP_FAILED: "An earlier change to this record was not accepted.",
+  ROW_UNKNOWN: "The server has no such record.",
+  UNPROCESSABLE: "The server could not check this record.",
+};
