@@ -4,6 +4,7 @@ import { isIPv6 } from "node:net";
 import { createApp } from "./app.js";
 import { openContext } from "./context.js";
 import { seedFirstStart } from "./seeders/firstStart.seeder.js";
+import { startFileChores } from "./services/fileChores.service.js";
 
 // Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.
 const KEEP_ALIVE_MS = 75_000;
@@ -23,6 +24,8 @@ export async function startServer(options) {
     throw error;
   }
 
+  ctx.fileChores = startFileChores(ctx);
+
   /** Lets requests under way finish, then closes the database. */
   async function close() {
     const idleSweep = setInterval(() => server.closeIdleConnections(), 20);
@@ -30,6 +33,7 @@ export async function startServer(options) {
     await once(server.close(), "close");
     clearInterval(idleSweep);
     clearTimeout(deadline);
+    await ctx.fileChores.stop();
     await ctx.db.close();
   }
 

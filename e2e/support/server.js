@@ -30,6 +30,7 @@ async function launch(script, env) {
   });
   return {
     url,
+    pid: child.pid,
     output: () => output,
     async stop() {
       child.kill();

@@ -41,7 +41,9 @@ export function diskFiles(root) {
         await discard();
         throw error;
       }
-      return { keepAs: (names) => settle(temporary, names), discard };
+      // On a cluster a transaction may be run again, and ask twice.
+      let settling;
+      return { keepAs: (names) => (settling ??= settle(temporary, names)), discard };
     },
     /** A stream of the file, or undefined. */
     read: async (names) => (await unlessMissing(open(pathOf(names))))?.createReadStream(),

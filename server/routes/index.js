@@ -1,5 +1,6 @@
 import { authRoutes } from "./auth.routes.js";
 import { cboRoutes } from "./cbos.routes.js";
+import { documentRoutes } from "./documents.routes.js";
 import { healthRoutes } from "./health.routes.js";
 import { syncRoutes } from "./sync.routes.js";
 import { userRoutes } from "./users.routes.js";
@@ -8,6 +9,7 @@ import { userRoutes } from "./users.routes.js";
 export const API_ROUTERS = [
   syncRoutes,
   cboRoutes,
+  documentRoutes,
   authRoutes,
   healthRoutes,
   userRoutes,

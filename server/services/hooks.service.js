@@ -1,5 +1,12 @@
+import { binWithOwner, followConsent, followDocument } from "./documentHooks.service.js";
+
 /**
  * What the server does, in the same transaction, once a checked write is staged: `{ table: [hook] }`.
  * A hook gets `{ table, row, before, tx, ctx }`, with no `row` after a delete. Throwing a Refusal undoes the write.
  */
-export const AFTER_SAVE = {};
+export const AFTER_SAVE = {
+  cbos: [binWithOwner],
+  documents: [followDocument],
+  meetings: [binWithOwner],
+  members: [followConsent, binWithOwner],
+};

@@ -42,7 +42,9 @@ async function checkNew({ row, home, actor, view }) {
     row.proof_type && !PROOF_TYPES[row.kind]?.includes(row.proof_type) && problem("PROOF_TYPE_UNFIT", "proof_type"),
     fileProblem(row),
     replacesWrongly && problem("DOCUMENT_REPLACES_OTHER"),
-    file && !isSameSubject(file, row) && problem("DOCUMENT_FIXED"),
+    file &&
+      (!isSameSubject(file, row) || file.mime !== row.mime || file.sha256 !== (row.sha256 ?? file.sha256)) &&
+      problem("DOCUMENT_FIXED"),
     file?.deleted_on && !isSupervising(actor) && problem("FORBIDDEN"),
   ];
 }
