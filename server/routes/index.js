@@ -1,7 +1,9 @@
+import { assignmentRoutes } from "./assignments.routes.js";
 import { authRoutes } from "./auth.routes.js";
 import { cboRoutes } from "./cbos.routes.js";
 import { documentRoutes } from "./documents.routes.js";
 import { healthRoutes } from "./health.routes.js";
+import { reviewRoutes } from "./reviews.routes.js";
 import { syncRoutes } from "./sync.routes.js";
 import { userRoutes } from "./users.routes.js";
 
@@ -13,5 +15,7 @@ export const API_ROUTERS = [
   authRoutes,
   healthRoutes,
   userRoutes,
+  reviewRoutes,
+  assignmentRoutes,
   // The busiest come first, since Express tries them in turn.
 ];

@@ -4,6 +4,8 @@ import { GLOBAL, insertBlock, listBlockIds, lockBlock } from "../repos/blocks.re
 import { writeWithin } from "../services/records.service.js";
 import { STAND_IN_BLOCK_IDS } from "../services/standIn.service.js";
 import { createUser } from "../services/users.service.js";
+import { idSaltOf } from "../services/auth.service.js";
+import { seedSampleFederation } from "./sampleFederation.seeder.js";
 
 const ADMIN = { phone: "9000000001", name: "Sample Admin", role: "admin" };
 const SUPERVISOR = { phone: "9000000002", name: "Sample Supervisor", role: "supervisor" };
@@ -32,7 +34,10 @@ async function seedBlock(ctx, { id, name, villages, users }, district, tx) {
   const panchayat = await putPlace(tx, "panchayat", `${villages[0]} Panchayat`, block);
   for (const village of villages) await putPlace(tx, "village", village, panchayat);
   await tx.put("block_settings", { id });
-  for (const user of users) await createUser(ctx, { ...user, sample: true }, tx);
+  for (const user of users) {
+    const account = await createUser(ctx, { ...user, sample: true }, tx);
+    if (user === TRAINEE) await seedSampleFederation(tx, { trainee: account, villages, idSalt: idSaltOf(ctx, id) });
+  }
 }
 
 /** Does nothing to a database that has a block. */

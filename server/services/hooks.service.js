@@ -1,3 +1,9 @@
+import {
+  endPostsOnLeaving,
+  followWithTasks,
+  keepApprovedProfile,
+  reviewAgainIfChanged,
+} from "./profileHooks.service.js";
 import { binWithOwner, followConsent, followDocument } from "./documentHooks.service.js";
 
 /**
@@ -5,8 +11,9 @@ import { binWithOwner, followConsent, followDocument } from "./documentHooks.ser
  * A hook gets `{ table, row, before, tx, ctx }`, with no `row` after a delete. Throwing a Refusal undoes the write.
  */
 export const AFTER_SAVE = {
-  cbos: [binWithOwner],
+  cbos: [keepApprovedProfile, followWithTasks, binWithOwner],
   documents: [followDocument],
-  meetings: [binWithOwner],
-  members: [followConsent, binWithOwner],
+  meetings: [followWithTasks, binWithOwner],
+  members: [reviewAgainIfChanged, endPostsOnLeaving, followConsent, binWithOwner],
+  office_bearers: [reviewAgainIfChanged],
 };

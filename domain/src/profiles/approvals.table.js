@@ -6,8 +6,7 @@ import { nobody } from "../records/roles.js";
 /** A profile as it was last approved, under its CBO's id. Only the server keeps it, to show what has changed since. */
 export const profileApprovals = defineRecord({
   table: "profile_approvals",
-  scope: "cbo",
-  home: (row) => row.id,
+  scope: "block",
   fields: { profile: field.required(mixed()) },
   mayWrite: nobody,
   mayRead: nobody,

@@ -5,6 +5,7 @@ import { CboDownloadScreen } from "../../screens/profiles/CboDownloadScreen";
 import { CboFormScreen } from "../../screens/profiles/CboFormScreen";
 import { CboProfileScreen } from "../../screens/profiles/CboProfileScreen";
 import { CbosScreen } from "../../screens/profiles/CbosScreen";
+import { HistoryScreen } from "../../screens/review/HistoryScreen";
 import { ReviewScreen } from "../../screens/review/ReviewScreen";
 import { ReviewsScreen } from "../../screens/review/ReviewsScreen";
 
@@ -39,4 +40,5 @@ export const profilesRoutes = [
     menu: { icon: "clipboard-check-outline", order: 11 },
   },
   { name: "Review", component: ReviewScreen, titleKey: "review.open", path: "reviews/:cboId", roles },
+  { name: "History", component: HistoryScreen, titleKey: "history.title", path: "history/:table/:id" },
 ];

@@ -1,12 +1,10 @@
 import { activeMembers, hasEndedBy } from "@cooperative-erp/domain";
 import { useTranslation } from "react-i18next";
-import { Body, Card, Chip, DataTable, Grid, KeyValues, ListRow, Section } from "../../components";
+import { Body, Card, DataTable, Grid, KeyValues, ListRow, Section } from "../../components";
 import { birthText, idText, profileDetails, termText } from "../../features/profiles/words";
 import { today } from "../../features/records";
 import { formatInstant, valueText } from "../../i18n";
-import { FieldChanges } from "./FieldChanges";
-
-const KIND_TONES = { added: "success", changed: "warning", removed: "danger" };
+import { ChangeKind, FieldChanges } from "./FieldChanges";
 
 export function ChangesSinceApproval({ review: { changes, names, approved_at } }) {
   const { t } = useTranslation();
@@ -18,7 +16,7 @@ export function ChangesSinceApproval({ review: { changes, names, approved_at } }
           key={row.id}
           title={row.name ?? names[row.member_id] ?? t("profiles.unknownMember")}
           subtitle={row.post ? `${valueText(row.post)} · ${termText(row)}` : t(`tables.${table}`)}
-          trailing={<Chip icon={null} tone={KIND_TONES[kind]} label={t(`history.kinds.${kind}`)} />}
+          trailing={<ChangeKind kind={kind} />}
         >
           <FieldChanges {...{ table, fields, names }} />
         </ListRow>
