@@ -8,5 +8,6 @@ export * from "./dealings.js";
 export * from "./facts.js";
 export { submittedMeetings } from "./journal.js";
 export * from "./ledger.js";
-export { isFederation, partyField, partyOf } from "./parties.js";
+export { hasMoney, isFederation, LINE_AMOUNTS, partyField, partyOf } from "./parties.js";
+export * from "./registers.js";
 export { VOUCHER_KINDS } from "./vouchers.js";

@@ -1,1 +1,3 @@
 export { mayReopenMeeting, reopenedMeeting } from "./corrections.js";
+export * from "./outcome.js";
+export * from "./sheet.js";

@@ -4,6 +4,7 @@
 import { definitionOf } from "@cooperative-erp/domain";
 import { t } from "../../i18n";
 import { capacityPresenters } from "../capacity/presenters";
+import { bookPresenters } from "../books/presenters";
 import { documentPresenters } from "../documents/presenters";
 import { hrPresenters } from "../hr/presenters";
 import { profilePresenters } from "../profiles/presenters";
@@ -11,6 +12,7 @@ import { profilePresenters } from "../profiles/presenters";
 const PRESENTERS = {
   // One line an area.
   ...capacityPresenters,
+  ...bookPresenters,
   ...documentPresenters,
   ...hrPresenters,
   ...profilePresenters,

@@ -1,6 +1,8 @@
 import { EvaluationTab } from "../capacity/EvaluationTab";
 import { PlanTab } from "../capacity/PlanTab";
 import { DocumentsTab } from "../documents/DocumentsTab";
+import { LoansTab } from "../loans/LoansTab";
+import { MeetingsTab } from "../meetings/MeetingsTab";
 import { MembersTab } from "../members/MembersTab";
 import { OverviewTab } from "./OverviewTab";
 
@@ -8,9 +10,9 @@ import { OverviewTab } from "./OverviewTab";
 export const PROFILE_TABS = {
   overview: OverviewTab,
   members: MembersTab,
-  // meetings
+  meetings: MeetingsTab,
 
-  // loans
+  loans: LoansTab,
 
   documents: DocumentsTab,
 
