@@ -1,5 +1,6 @@
 import { assignmentRoutes } from "./assignments.routes.js";
 import { authRoutes } from "./auth.routes.js";
+import { bookRoutes } from "./books.routes.js";
 import { cboRoutes } from "./cbos.routes.js";
 import { documentRoutes } from "./documents.routes.js";
 import { healthRoutes } from "./health.routes.js";
@@ -15,6 +16,7 @@ export const API_ROUTERS = [
   authRoutes,
   healthRoutes,
   userRoutes,
+  bookRoutes,
   reviewRoutes,
   assignmentRoutes,
   // The busiest come first, since Express tries them in turn.
