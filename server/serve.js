@@ -21,10 +21,11 @@ async function printWelcome({ ctx, url }) {
   );
 }
 
-export async function serve(options) {
-  const server = await startServer(options);
+export async function serve(options, start = startServer) {
+  const server = await start(options);
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, server.close);
   await printWelcome(server);
+  return server;
 }
 
 function adviceFor(error) {

@@ -5,6 +5,7 @@ import { createApp } from "./app.js";
 import { openContext } from "./context.js";
 import { seedFirstStart } from "./seeders/firstStart.seeder.js";
 import { startFileChores } from "./services/fileChores.service.js";
+import { keepPurgingResets } from "./services/resets.service.js";
 
 // Longer than a proxy keeps an idle connection, so that it never reuses one that is closing.
 const KEEP_ALIVE_MS = 75_000;
@@ -26,6 +27,8 @@ export async function startServer(options) {
 
   ctx.fileChores = startFileChores(ctx);
 
+  const stopPurging = keepPurgingResets(ctx);
+
   /** Lets requests under way finish, then closes the database. */
   async function close() {
     const idleSweep = setInterval(() => server.closeIdleConnections(), 20);
@@ -33,6 +36,7 @@ export async function startServer(options) {
     await once(server.close(), "close");
     clearInterval(idleSweep);
     clearTimeout(deadline);
+    await stopPurging();
     await ctx.fileChores.stop();
     await ctx.db.close();
   }

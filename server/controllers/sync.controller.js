@@ -1,4 +1,5 @@
 import { historyOf } from "../services/history.service.js";
+import { noteSync } from "../services/lastSyncs.service.js";
 import { pull } from "../services/pull.service.js";
 import { push } from "../services/push.service.js";
 
@@ -8,6 +9,7 @@ export async function pushOps(req, res) {
 }
 
 export async function pullChanges(req, res) {
+  await noteSync(req.ctx, req);
   res.type("json").send(await pull(req.ctx, req, req.method === "POST" ? req.body : req.query));
 }
 

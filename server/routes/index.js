@@ -3,8 +3,10 @@ import { authRoutes } from "./auth.routes.js";
 import { bookRoutes } from "./books.routes.js";
 import { cboRoutes } from "./cbos.routes.js";
 import { documentRoutes } from "./documents.routes.js";
+import { classroomRoutes } from "./classroom.routes.js";
 import { healthRoutes } from "./health.routes.js";
 import { reviewRoutes } from "./reviews.routes.js";
+import { resetRoutes } from "./resets.routes.js";
 import { syncRoutes } from "./sync.routes.js";
 import { userRoutes } from "./users.routes.js";
 
@@ -16,6 +18,8 @@ export const API_ROUTERS = [
   authRoutes,
   healthRoutes,
   userRoutes,
+  classroomRoutes,
+  resetRoutes,
   bookRoutes,
   reviewRoutes,
   assignmentRoutes,

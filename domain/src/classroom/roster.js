@@ -33,15 +33,16 @@ const COLUMNS = {
   },
 };
 
-// A spreadsheet that takes the column for figures adds an apostrophe, separators or decimals.
-const readPhone = (text) => parsePhone(text.replace(/^'|[.,]00?$|,/g, ""));
+// A spreadsheet that takes the column for figures adds an apostrophe, separators, decimals or an exponent.
+const readPhone = (text) => parsePhone(text.replace(/^(\d)\.(\d{9})e\+?0?9$/i, "$1$2").replace(/^'|[.,]00?$|,/g, ""));
 
 function faultOf({ name, phone: typed }, phone) {
   if (!name) return problem("ROSTER_NAME_MISSING");
   if (name.length > MAX_TRAINEE_NAME_LENGTH) return problem("TOO_LONG", "name", { max: MAX_TRAINEE_NAME_LENGTH });
   if (!typed) return problem("ROSTER_PHONE_MISSING");
+  if (phone) return undefined;
   if (/\de\+?\d/i.test(typed)) return problem("ROSTER_PHONE_SHORTENED", "phone", { typed });
-  return phone ? undefined : problem("PHONE_UNREADABLE", "phone");
+  return problem("PHONE_UNREADABLE", "phone");
 }
 
 /** A `{ line, name, phone, problem? }` for each person in a sheet's grid. A row given twice counts once. */

@@ -16,6 +16,7 @@ test.each([
   ],
   ["in Hindi", "मोबाइल नंबर|प्रशिक्षु का नाम\n९८७६५४३२१०|Asha Devi\n9123456780|मीना"],
   ["with numbers kept as figures", "Name|Phone\nAsha Devi|9876543210.0\nमीना|9,123,456,780"],
+  ["with an exponent that lost no digit", "Name|Phone\nAsha Devi|9.876543210E+09\nमीना|9123456780"],
   ["with a row given twice", "Name|Phone\nAsha Devi|9876543210\nASHA DEVI|98765 43210\nमीना|'9123456780"],
 ])("a roster reads the same %s", (_, text) => {
   expect(namesAndPhones(text)).toEqual(CLEAN);

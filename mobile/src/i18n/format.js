@@ -24,3 +24,6 @@ const KILOBYTE = 1024;
 
 export const formatBytes = (bytes) =>
   bytes < KILOBYTE ** 2 ? `${Math.ceil(bytes / KILOBYTE)} KB` : `${(bytes / KILOBYTE ** 2).toFixed(1)} MB`;
+
+/** "123456" -> "123 456", which is easier to read out. */
+export const formatCode = (digits) => `${digits.slice(0, 3)} ${digits.slice(3)}`;

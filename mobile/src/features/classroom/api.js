@@ -12,7 +12,7 @@ async function inStep(call) {
   const answer = await call();
   // The change is made. If this sync fails, the next one brings it.
   await syncNow().catch(() => {});
-  refreshRemote(["users"]);
+  refreshRemote(["trainees"]);
   return answer;
 }
 
@@ -38,7 +38,9 @@ export const issuePracticeSet = (userId) => api.post(`/trainees/${userId}/practi
 export const resetTrainee = (userId) =>
   inStep(() => api.post(`/trainees/${userId}/reset`, { confirm: true }, inBlock()));
 
-export const issueSlips = (userIds) => api.post("/trainees/slips", { user_ids: userIds }, inBlock());
+export const issueSlips = (userIds) => api.post("/auth/slips", { user_ids: userIds });
+
+export const fetchTrainees = () => api.get("/trainees", inBlock());
 
 export const fetchRoom = () => api.get("/classroom");
 

@@ -1,4 +1,4 @@
-import { formatInstant, t } from "../../i18n";
+import { formatCode, formatInstant, t } from "../../i18n";
 import { fetchRoom, issueSlips } from "./api";
 
 /** A page of slips to cut apart. Each call makes new codes, which replace those on the trainees' earlier slips. */
@@ -6,7 +6,7 @@ export async function slipsDocument(subtitle, userIds) {
   const [room, slips] = await Promise.all([fetchRoom(), issueSlips(userIds)]);
   const cards = slips.map(({ name, phone, code, expires_at }) => ({
     heading: name,
-    lead: `${code.slice(0, 3)} ${code.slice(3)}`,
+    lead: formatCode(code),
     text: t("classroom.slips.steps"),
     fields: [
       [t("signIn.phone"), phone],

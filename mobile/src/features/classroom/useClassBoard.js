@@ -1,10 +1,9 @@
 import { indexById, loadClassBoard } from "@cooperative-erp/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo } from "react";
-import { api } from "../../services/api/client";
 import { useLiveQuery, useRemoteQuery } from "../records";
-import { useSession } from "../session";
 import { syncNow } from "../sync";
+import { fetchTrainees } from "./api";
 
 const REFRESH_MS = 15_000;
 
@@ -13,13 +12,12 @@ const REFRESH_MS = 15_000;
  * Each trainee's `phone` and `last_synced_at` are there whenever the server can be asked.
  */
 export function useClassBoard(batchId) {
-  const block = useSession((session) => session.blockId);
   const local = useLiveQuery((view) => loadClassBoard(view, batchId), [batchId]);
   const accounts = useRemoteQuery(
-    ["users", "board"],
+    ["trainees"],
     async () => {
       await syncNow({ sending: false });
-      return api.get("/users", { params: { block } });
+      return fetchTrainees();
     },
     { refetchInterval: REFRESH_MS, enabled: useIsFocused() },
   );
