@@ -1,4 +1,5 @@
 // Drives the profiling screens as a trainee does. Screens under the open one stay in the page, so all is by role.
+import { newId } from "@cooperative-erp/domain";
 import { expect } from "@playwright/test";
 
 export const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
@@ -93,4 +94,38 @@ export async function downloadAll(page) {
   await page.getByRole("checkbox", { name: /^Select all/ }).click();
   await button(page, /^Download \d/).click();
   await expect(page.getByRole("tab", { name: "CBOs" })).toBeVisible();
+}
+
+/** An SHG that is ready to submit, with the `[table, row]` pairs that make it through the API. */
+export function shgRows(name, { size = 10, ...details } = {}) {
+  const cbo = { id: newId(), type: "SHG", name, village: "Rampur", formation_date: "2020-04-01", ...details };
+  const members = Array.from({ length: size }, (_, index) => ({
+    id: newId(),
+    cbo_id: cbo.id,
+    serial: index + 1,
+    name: `Member ${index + 1}`,
+    relative_name: name,
+  }));
+  const bearers = ["president", "secretary"].map((post, index) => ({
+    id: newId(),
+    cbo_id: cbo.id,
+    member_id: members[index].id,
+    post,
+    from: cbo.formation_date,
+  }));
+  const pairs = [
+    ["cbos", cbo],
+    ...members.map((row) => ["members", row]),
+    ...bearers.map((row) => ["office_bearers", row]),
+  ];
+  return { cbo, members, pairs };
+}
+
+/** Presses Sync, and waits until the device and the server agree. */
+export async function syncDevice(page) {
+  await goHome(page, "Sync");
+  const pulled = page.waitForResponse(/\/sync\/pull/);
+  await button(page, "Sync now").click();
+  await pulled;
+  await expect(button(page, "Sync now")).toHaveAttribute("aria-busy", "false");
 }

@@ -29,7 +29,7 @@ function describeClash(code, own, other) {
     bearer_id: own.bearer.id,
     member_id: own.bearer.member_id,
     other_cbo_id: other.cbo.id,
-    params: { post: other.bearer.post, cbo: other.cbo.name, max: MAX_CBOS_PER_BEARER },
+    params: { own_post: own.bearer.post, post: other.bearer.post, cbo: other.cbo.name, max: MAX_CBOS_PER_BEARER },
     override: overrideOf(own.bearer, key) ?? overrideOf(other.bearer, key),
   };
 }

@@ -32,13 +32,13 @@ export const profilesRoutes = [
   { name: "BearerForm", component: BearerFormScreen, titleKey: "tables.office_bearers", path: "cbos/:cboId/bearer" },
   { name: "MemberImport", component: MemberImportScreen, titleKey: "import.title", path: "import-members" },
   {
-    name: "Reviews",
+    name: "ProfileReviews",
     component: ReviewsScreen,
     titleKey: "review.title",
-    path: "reviews",
+    path: "profile-reviews",
     roles,
     menu: { icon: "clipboard-check-outline", order: 11 },
   },
-  { name: "Review", component: ReviewScreen, titleKey: "review.open", path: "reviews/:cboId", roles },
+  { name: "ProfileReview", component: ReviewScreen, titleKey: "review.open", path: "profile-reviews/:cboId", roles },
   { name: "History", component: HistoryScreen, titleKey: "history.title", path: "history/:table/:id" },
 ];

@@ -7,8 +7,11 @@ import { Body, Button, Card, Icon, Row, Stack, toast, Touchable } from "../../co
 import { submitProfile } from "../../features/profiles/actions";
 import { today } from "../../features/records";
 import { useUser } from "../../features/session";
-import { problemText } from "../../i18n";
+import { problemText, valueText } from "../../i18n";
 import { sizes, spacing, tones } from "../../theme";
+
+const lineText = (line) =>
+  [line.params?.own_post && valueText(line.params.own_post), problemText(line)].filter(Boolean).join(" · ");
 
 const Lines = ({ lines, tone, onFix }) => (
   <Stack gap="none">
@@ -16,7 +19,7 @@ const Lines = ({ lines, tone, onFix }) => (
       <Touchable key={index} onPress={() => onFix(line)} style={styles.line}>
         <Icon name={tones[tone].icon} tone={tone} size={20} />
         <Stack grow>
-          <Body tone={tone}>{problemText(line)}</Body>
+          <Body tone={tone}>{lineText(line)}</Body>
         </Stack>
         <Icon name="chevron-right" />
       </Touchable>
@@ -68,7 +71,7 @@ export function Checklist({ profile, clashes, onFix }) {
         <Button
           icon="clipboard-check-outline"
           label={t("review.open")}
-          onPress={() => navigation.navigate("Review", { cboId: cbo.id })}
+          onPress={() => navigation.navigate("ProfileReview", { cboId: cbo.id })}
         />
       )}
     </Card>

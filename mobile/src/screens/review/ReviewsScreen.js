@@ -22,7 +22,7 @@ export function ReviewsScreen({ navigation }) {
   });
   const submitted = (cbo) => (
     <ListRow
-      {...rowOf(cbo, "Review")}
+      {...rowOf(cbo, "ProfileReview")}
       trailing={<Chip icon={null} tone="info" label={t(cbo.was_approved ? "review.changed" : "review.first")} />}
     >
       <Caption>{[cbo.submitted_by, formatInstant(cbo.submitted_at)].filter(Boolean).join(" · ")}</Caption>

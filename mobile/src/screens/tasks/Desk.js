@@ -20,7 +20,7 @@ export function Desk() {
             <Chip tone="warning" icon="clock-outline" label={t("tasks.desk.waiting", { total: waiting })} />
           )
         }
-        onPress={() => navigation.navigate("Reviews")}
+        onPress={() => navigation.navigate("ProfileReviews")}
       />
       <ListRow
         icon="account-arrow-right-outline"
