@@ -1,12 +1,14 @@
 import { assignmentRoutes } from "./assignments.routes.js";
 import { authRoutes } from "./auth.routes.js";
 import { bookRoutes } from "./books.routes.js";
+import { capacityRoutes } from "./capacity.routes.js";
 import { cboRoutes } from "./cbos.routes.js";
 import { documentRoutes } from "./documents.routes.js";
 import { classroomRoutes } from "./classroom.routes.js";
 import { healthRoutes } from "./health.routes.js";
 import { reviewRoutes } from "./reviews.routes.js";
 import { resetRoutes } from "./resets.routes.js";
+import { staffRoutes } from "./staff.routes.js";
 import { syncRoutes } from "./sync.routes.js";
 import { userRoutes } from "./users.routes.js";
 
@@ -23,5 +25,7 @@ export const API_ROUTERS = [
   bookRoutes,
   reviewRoutes,
   assignmentRoutes,
+  capacityRoutes,
+  staffRoutes,
   // The busiest come first, since Express tries them in turn.
 ];

@@ -1,3 +1,4 @@
+import { followSessionWithTask } from "./planHooks.service.js";
 import {
   endPostsOnLeaving,
   followWithTasks,
@@ -11,6 +12,7 @@ import { binWithOwner, followConsent, followDocument } from "./documentHooks.ser
  * A hook gets `{ table, row, before, tx, ctx }`, with no `row` after a delete. Throwing a Refusal undoes the write.
  */
 export const AFTER_SAVE = {
+  capacity_plan_items: [followSessionWithTask],
   cbos: [keepApprovedProfile, followWithTasks, binWithOwner],
   documents: [followDocument],
   meetings: [followWithTasks, binWithOwner],

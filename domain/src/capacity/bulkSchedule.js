@@ -9,14 +9,14 @@ import { loadModuleCatalogue } from "./catalogue.js";
 
 const { required } = field;
 
-const MAX_SHGS = 2000;
+export const MAX_SHGS_AT_ONCE = 2000;
 
 /** `led_by` is `field_staff`, for whoever looks after each SHG, or `me`. */
 export const bulkScheduleSchema = object({
   module_id: required(field.id()),
   due: required(field.day()),
   led_by: required(field.oneOf(["field_staff", "me"])),
-  cbo_ids: required(field.list(field.id(), MAX_SHGS).min(1, coded("PLAN_NO_SHGS"))),
+  cbo_ids: required(field.list(field.id(), MAX_SHGS_AT_ONCE).min(1, coded("PLAN_NO_SHGS"))),
 });
 
 async function loadFieldWorkerIds(view, today) {

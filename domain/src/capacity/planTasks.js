@@ -32,3 +32,9 @@ export async function planTaskChanges(view, item, userId) {
   const isStale = changedFields(task, fields, Object.keys(fields)).length > 0;
   return [...removals(extras), ...(isStale ? [{ table: "tasks", row: { id: newId(), ...task, ...fields } }] : [])];
 }
+
+/** The task for an item that is only now being planned. */
+export const newPlanTask = async (view, item) => ({
+  id: newId(),
+  ...taskFields(item, await view.get("cbos", item.cbo_id)),
+});
