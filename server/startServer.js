@@ -4,6 +4,7 @@ import { isIPv6 } from "node:net";
 import { createApp } from "./app.js";
 import { openContext } from "./context.js";
 import { seedFirstStart } from "./seeders/firstStart.seeder.js";
+import { assertOwnSecret } from "./services/secretCheck.service.js";
 import { startFileChores } from "./services/fileChores.service.js";
 import { keepPurgingResets } from "./services/resets.service.js";
 
@@ -19,6 +20,7 @@ export async function startServer(options) {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   try {
     await seedFirstStart(ctx);
+    await assertOwnSecret(ctx);
     await once(server.listen(port, host), "listening");
   } catch (error) {
     await ctx.db.close();

@@ -1,17 +1,21 @@
 // Opens SQLite or MySQL behind one shape: `{ sequelize, models, isSqlite, select, transact, close }`.
+import { existsSync } from "node:fs";
 import path from "node:path";
-import { setTimeout as pause } from "node:timers/promises";
-import { QueryTypes, Sequelize, Transaction } from "sequelize";
+import { QueryTypes, Sequelize } from "sequelize";
 import { defineModels } from "../models/index.js";
 import { oneAtATime } from "../utils/oneAtATime.js";
+import { SetupError } from "../utils/setupError.js";
+import { openMysql } from "./mysql.js";
 
 const COMMON = { logging: false, define: { timestamps: false, freezeTableName: true } };
-const DEADLOCK = 1213;
-const MAX_ATTEMPTS = 30;
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, "erp.sqlite");
+export const movedFileIn = (dataDir) => path.join(dataDir, "erp.sqlite.moved");
 
 async function openSqlite(dataDir) {
+  if (dataDir && existsSync(movedFileIn(dataDir))) {
+    throw new SetupError("This installation was moved to MySQL or MariaDB. Set DATABASE_URL.");
+  }
   const storage = dataDir ? sqliteFileIn(dataDir) : ":memory:";
   const sequelize = new Sequelize({ ...COMMON, dialect: "sqlite", storage, transactionType: "IMMEDIATE" });
   await sequelize.query("PRAGMA journal_mode = WAL");
@@ -20,30 +24,9 @@ async function openSqlite(dataDir) {
   return { sequelize, transact: (work) => inTurn(() => sequelize.transaction(work)) };
 }
 
-async function openMysql(databaseUrl) {
-  const sequelize = new Sequelize(databaseUrl.replace(/^mariadb:/, "mysql:"), {
-    ...COMMON,
-    dialectOptions: { charset: "utf8mb4" },
-    isolationLevel: Transaction.ISOLATION_LEVELS.READ_COMMITTED,
-    pool: { max: 10, acquire: 10_000 },
-  });
-  await sequelize.authenticate();
-  // A Galera node reports a clash with another node's commit as a deadlock, having rolled back.
-  async function transact(work, attempt = 1) {
-    try {
-      return await sequelize.transaction(work);
-    } catch (error) {
-      if (error.parent?.errno !== DEADLOCK || attempt === MAX_ATTEMPTS) throw error;
-      await pause(Math.random() * 10 * attempt);
-      return transact(work, attempt + 1);
-    }
-  }
-  return { sequelize, transact };
-}
-
 /** Every write goes through `transact(work)`, which may run `work` again and must not be nested. */
 export async function openDatabase({ dataDir, databaseUrl }) {
-  const { sequelize, transact } = await (databaseUrl ? openMysql(databaseUrl) : openSqlite(dataDir));
+  const { sequelize, transact } = await (databaseUrl ? openMysql(databaseUrl, COMMON) : openSqlite(dataDir));
   return {
     sequelize,
     transact,

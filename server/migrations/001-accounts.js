@@ -14,6 +14,7 @@ export async function up({ context: schema }) {
       stamp: required(BIGINT),
       reach_stamp: required(BIGINT),
       history: STRING(36),
+      secret_check: STRING(16),
     },
     TABLE,
   );

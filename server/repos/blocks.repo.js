@@ -32,3 +32,6 @@ export const insertBlock = (db, id, transaction) =>
 
 export const updateBlock = (db, id, values, transaction) =>
   db.sequelize.getQueryInterface().bulkUpdate("blocks", values, { id }, { transaction });
+
+export const findSecretCheck = async (db) =>
+  (await db.select(`SELECT secret_check FROM blocks WHERE id = '${GLOBAL}'`))[0].secret_check;

@@ -37,7 +37,8 @@ async function putInMysql({ sequelize }, table, columns, rows, transaction) {
 }
 
 /** Inserts rows, replacing any that has the same primary key. */
-export function putRows(db, model, rows, transaction) {
-  const put = db.isSqlite ? putInSqlite : putInMysql;
-  return put(db, model.tableName, Object.keys(model.getAttributes()), rows, transaction);
-}
+export const putColumns = (db, table, columns, rows, transaction) =>
+  (db.isSqlite ? putInSqlite : putInMysql)(db, table, columns, rows, transaction);
+
+export const putRows = (db, model, rows, transaction) =>
+  putColumns(db, model.tableName, Object.keys(model.getAttributes()), rows, transaction);

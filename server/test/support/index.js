@@ -1,4 +1,5 @@
 import { startServer } from "../../startServer.js";
+import { testDatabaseUrl } from "./database.js";
 import { call, signIn } from "./client.js";
 
 export * from "./client.js";
@@ -6,7 +7,8 @@ export * from "./client.js";
 /** The stand-in, unless `options` say otherwise, with `signIn(phone)`, `newTrainee()`, `call` and what it `logged`. */
 export async function startTestServer(options) {
   const logged = [];
-  const server = await startServer({ standIn: true, log: (line) => logged.push(line), ...options });
+  const databaseUrl = await testDatabaseUrl(options?.dataDir);
+  const server = await startServer({ standIn: true, databaseUrl, log: (line) => logged.push(line), ...options });
   let trainees = 0;
   return {
     ...server,
