@@ -156,7 +156,10 @@ test("Acceptance 6: 12,000 at 12% for 12 months shows an instalment of 1,066.19"
   await expect.poll(() => client.rows("loans")).toHaveLength(1);
 
   const laptop = await device(PHONES.supervisor, { viewport: LAPTOP_SCREEN });
-  await laptop.goto(page.url());
+  await button(laptop, /Decide a loan of ₹12,000.00/)
+    .first()
+    .click();
+  await button(laptop, /^Asha Devi/).click();
   await button(laptop, "Approve").click();
   await expect.poll(async () => (await books()).loans[0].status).toBe("approved");
 

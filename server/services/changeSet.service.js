@@ -12,6 +12,7 @@ export function openChangeSet(ctx, { block, holdsGlobal }, transaction) {
   const workingSet = openWorkingSet(ctx.db, block.id, transaction);
   const stamps = { [block.id]: block.stamp, [GLOBAL]: block.global_stamp };
   const staged = [];
+  const lastSteps = new Map();
 
   // Greater than the last whatever the clock says, so stamps follow the order of commits.
   const nextStamp = (shelf) => (stamps[shelf] = Math.max(stamps[shelf] + 1, now * STAMPS_PER_MILLISECOND));
@@ -59,7 +60,11 @@ export function openChangeSet(ctx, { block, holdsGlobal }, transaction) {
     }
   }
 
+  /** Runs `work` once for each `key`, after every other write and in the same commit. */
+  const beforeStoring = (key, work) => lastSteps.set(key, work);
+
   async function store() {
+    for (const work of lastSteps.values()) await work();
     const records = staged.map(({ record }) => record);
     const replaced = staged.filter(({ record, previous }) => previous?.version < record.version);
     await putRecords(ctx.db, records, transaction);
@@ -75,5 +80,5 @@ export function openChangeSet(ctx, { block, holdsGlobal }, transaction) {
     }
   }
 
-  return { block, now, transaction, workingSet, stage, allOrNothing, store };
+  return { block, now, transaction, workingSet, stage, allOrNothing, beforeStoring, store };
 }

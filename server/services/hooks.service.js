@@ -1,3 +1,4 @@
+import { askForDecision, watchForExcess } from "./bookHooks.service.js";
 import { followSessionWithTask } from "./planHooks.service.js";
 import {
   endPostsOnLeaving,
@@ -15,7 +16,10 @@ export const AFTER_SAVE = {
   capacity_plan_items: [followSessionWithTask],
   cbos: [keepApprovedProfile, followWithTasks, binWithOwner],
   documents: [followDocument],
-  meetings: [followWithTasks, binWithOwner],
+  loans: [askForDecision],
+  meetings: [followWithTasks, binWithOwner, watchForExcess],
   members: [reviewAgainIfChanged, endPostsOnLeaving, followConsent, binWithOwner],
   office_bearers: [reviewAgainIfChanged],
+  repayments: [watchForExcess],
+  vouchers: [watchForExcess],
 };

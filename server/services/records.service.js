@@ -33,6 +33,7 @@ export function writerFor(ctx, changeSet, actor) {
     block,
     today,
     transaction,
+    beforeStoring: changeSet.beforeStoring,
 
     /** Stores a row as it is, with no rules or hooks. `keepVersion` amends it without putting editors in conflict. */
     async put(table, row, { by = actor?.id, keepVersion } = {}) {

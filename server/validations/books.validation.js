@@ -1,4 +1,4 @@
 import Joi from "joi";
-import { day } from "./common.validation.js";
+import { day, id } from "./common.validation.js";
 
-export const booksQuery = Joi.object({ as_of: day.empty("") }).unknown();
+export const booksQuery = Joi.object({ as_of: day.empty(""), block: id });

@@ -35,11 +35,11 @@ async function applicationProblems({ row, before, today, view }) {
 }
 
 /** A running loan skips approval, so it must belong to the cut-off of its lender or its borrower. */
-async function runningProblems({ row, before, home, actor, view }, lender) {
+async function runningProblems({ row, home, actor, view }, lender) {
   const cutOffs = await view.getMany("cut_offs", [...new Set([cutOffId(home), cutOffId(lender.id)])]);
   const cutOff = cutOffs.find(({ date }) => date === row.disbursed_on);
   if (!cutOff || row.status !== "disbursed") return [problem("RUNNING_LOAN_NEEDS_CUT_OFF", "disbursed_on")];
-  return [before && !(await mayChangeCutOff({ actor, home: cutOff.cbo_id, view })) && problem("CUT_OFF_LOCKED")];
+  return [!(await mayChangeCutOff({ actor, home: cutOff.cbo_id, view })) && problem("CUT_OFF_LOCKED")];
 }
 
 async function payoutProblems({ row, before, actor, today, view }, lender) {

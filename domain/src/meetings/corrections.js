@@ -15,6 +15,9 @@ export const MEETING_FIGURES = [
   "decisions",
 ];
 
+/** The reason given by the app itself, which shows it in the reader's language. */
+export const KEPT_IN_CONFLICT = "Kept over another version in a sync conflict";
+
 const figuresOf = (meeting) =>
   Object.fromEntries(MEETING_FIGURES.filter((name) => meeting[name] != null).map((name) => [name, meeting[name]]));
 
@@ -24,6 +27,11 @@ export const reopenedMeeting = (meeting, { reason, actor, today }) => ({
   status: "draft",
   corrections: [...(meeting.corrections ?? []), { reason, by: actor.id, on: today, earlier: figuresOf(meeting) }],
 });
+
+/** The `corrections` for a version of a meeting that is kept, in a conflict, over the one `stored` on the server. */
+export const correctionsOver = (stored, { actor, today }) =>
+  (stored.status === "submitted" ? reopenedMeeting(stored, { reason: KEPT_IN_CONFLICT, actor, today }) : stored)
+    .corrections ?? null;
 
 export const mayReopenMeeting = (meeting, meetings, actor) =>
   isSupervising(actor) || !meetings.some((other) => other.status === "submitted" && other.date > meeting.date);

@@ -1,4 +1,4 @@
-import { formatAmount, LINE_AMOUNTS, partyOf } from "@cooperative-erp/domain";
+import { formatAmount, KEPT_IN_CONFLICT, LINE_AMOUNTS, partyOf } from "@cooperative-erp/domain";
 import { formatDay, t } from "../../i18n";
 import { joined, kindText, partyName } from "../books/words";
 
@@ -35,7 +35,8 @@ export function correctionsInWords(facts, meeting) {
         .map((label) => ({ label, was: before.get(label) ?? "–", now: after.get(label) ?? "–" }))
         .filter(({ was, now }) => was !== now)
         .map(({ label, was, now }) => ({ label, value: `${was} → ${now}` }));
-      return { ...correction, changes };
+      const reason = correction.reason === KEPT_IN_CONFLICT ? t("meetings.keptOnConflict") : correction.reason;
+      return { ...correction, reason, changes };
     })
     .reverse();
 }

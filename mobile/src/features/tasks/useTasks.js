@@ -23,6 +23,7 @@ export const deleteTask = (task) => removeRecord("tasks", task.id);
 /** `[route, params]` for a task's record, or undefined if the record is not on the device. */
 async function routeOf(task) {
   const { target_type: type, target_id: id } = task;
+  if (type === "cbo_loans") return ["CboProfile", { cboId: id, tab: "loans" }];
   if (type === "exercise") return ["Exercise", { exerciseId: id }];
   if (type === "training_module") return ["Module", { moduleId: id }];
   if (task.kind === "documents") return ["Documents", { cboId: id, part: "checklist" }];

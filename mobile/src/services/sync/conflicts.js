@@ -1,5 +1,12 @@
 // A row that was changed on two devices: reading both sides, and settling it.
-import { changedFields, definitionOf, newId, rowOfChange, storedFields } from "@cooperative-erp/domain";
+import {
+  changedFields,
+  correctionsOver,
+  definitionOf,
+  newId,
+  rowOfChange,
+  storedFields,
+} from "@cooperative-erp/domain";
 import { editOutbox, nextSeq, readOps, rowAfter, rowKey } from "../store/outbox.js";
 import { storedRow } from "../store/serverCopies.js";
 import { readState } from "../store/syncState.js";
@@ -57,6 +64,10 @@ export async function resolveConflict(store, conflict, keep) {
   try {
     await settle(keepsTheirStatus && { status: theirs.status });
   } catch (error) {
+    // Replacing a submitted meeting is a correction, which keeps the other version in its history.
+    if (error.code === "MEETING_LOCKED" || error.code === "MEETING_HISTORY_FIXED") {
+      return settle({ corrections: correctionsOver(theirs, { actor: store.user(), today: store.today() }) });
+    }
     // As in its own form, a change to an approved profile sends it for review again.
     if (error.code !== "EDIT_NEEDS_REVIEW") throw error;
     await settle({ status: "submitted" });
