@@ -23,7 +23,7 @@ export async function seedShg(client, name) {
 
 /** Opens a page of a phone's menu, from any screen. */
 export async function openFromMenu(page, title) {
-  await goHome(page, "Tasks");
+  await goHome(page, "Sync");
   await button(page, "Menu").click();
   await button(page, title).click();
 }

@@ -118,3 +118,12 @@ test("a handover moves CBOs, sessions and open tasks in one step", async () => {
   ]);
   expect(await sita.rows("staff_records")).toMatchObject([{ left_on: "2024-06-30" }]);
 });
+
+test("staff records survive the block's reset", async () => {
+  const rows = await fileRecords();
+  await addShg(sita, "Ganga");
+  await (await server.signIn(PHONES.admin)).post(`/blocks/${sita.user.block_id}/reset`, { confirm: true });
+  const afterwards = await server.signIn(sita.user.phone);
+  expect(await afterwards.rows("cbos")).toEqual([]);
+  for (const [table, row] of Object.entries(rows)) expect(await afterwards.rows(table)).toMatchObject([{ id: row.id }]);
+});
