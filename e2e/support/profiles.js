@@ -5,7 +5,7 @@ import { expect } from "@playwright/test";
 export const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
 export const box = (page, name) => page.getByRole("textbox", { name, exact: true });
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });
-export const openTab = (page, name) => page.getByRole("tab", { name }).click();
+export const openTab = (page, name) => page.getByRole("tab", { name }).first().click();
 
 const radio = (page, name) => page.getByRole("radio", { name: new RegExp(`${name}$`) });
 

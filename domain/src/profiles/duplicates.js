@@ -5,7 +5,7 @@ import { hasEndedBy, holdsPostOn } from "./terms.js";
 export const MAX_CBOS_PER_BEARER = 2;
 
 /** Blank IDs never match, and a practice set, like each attempt in it, is a world of its own. */
-export const personKey = ({ bearer, member, cbo }) =>
+const personKey = ({ bearer, member, cbo }) =>
   [cbo.practice_owner_id, cbo.attempt_id, member?.id_number_hash || bearer.member_id].join("/");
 
 function ruleBroken(own, other, cboCount) {

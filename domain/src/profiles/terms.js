@@ -26,9 +26,11 @@ export const predecessorOf = (successor, bearers, today) =>
 
 /** The rows to save so that a post has one holder at a time: a new term ends the one before it. */
 export function withHandover(bearer, bearers, today) {
-  const isNew = !bearers.some(({ id }) => id === bearer.id);
-  const predecessor = isNew ? predecessorOf(bearer, bearers, today) : undefined;
-  if (rivalsOf(bearer, bearers).some((rival) => rival !== predecessor)) throw refusal("TERM_OVERLAPS", "from");
+  const stored = bearers.find(({ id }) => id === bearer.id);
+  const predecessor = stored ? undefined : predecessorOf(bearer, bearers, today);
+  // Two phones may each have named a holder. That overlap must not stop either term from being put right.
+  const excused = stored ? rivalsOf(stored, bearers) : [predecessor];
+  if (rivalsOf(bearer, bearers).some((rival) => !excused.includes(rival))) throw refusal("TERM_OVERLAPS", "from");
   return predecessor ? [{ ...predecessor, to: bearer.from }, bearer] : [bearer];
 }
 

@@ -1,6 +1,6 @@
 // A profile's values in words, for its screens, its history and its printed sheet.
 import { formatAmount, isDay, isId, maskIdNumber } from "@cooperative-erp/domain";
-import { formatDay, t, valueText } from "../../i18n";
+import { formatDay, problemText, t, valueText } from "../../i18n";
 
 const CHOICES = ["type", "status", "gender", "post", "meeting_frequency", "kyc_status"];
 
@@ -14,6 +14,10 @@ export const termText = ({ from, to }) =>
     : t("profiles.since", { from: formatDay(from) });
 
 export const holderName = (bearer) => bearer.member?.name ?? t("profiles.unknownMember");
+
+/** Away from its row, a duplicate's reason must say whose post it is about. */
+export const checklistText = (line) =>
+  [line.params?.own_post && valueText(line.params.own_post), problemText(line)].filter(Boolean).join(" · ");
 
 export const partText = (part) => t([`profiles.parts.${part}`, `fields.cbos.${part}`]);
 

@@ -5,13 +5,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Body, Button, Card, Icon, Row, Stack, toast, Touchable } from "../../components";
 import { submitProfile } from "../../features/profiles/actions";
+import { checklistText } from "../../features/profiles/words";
 import { today } from "../../features/records";
 import { useUser } from "../../features/session";
-import { problemText, valueText } from "../../i18n";
 import { sizes, spacing, tones } from "../../theme";
-
-const lineText = (line) =>
-  [line.params?.own_post && valueText(line.params.own_post), problemText(line)].filter(Boolean).join(" · ");
 
 const Lines = ({ lines, tone, onFix }) => (
   <Stack gap="none">
@@ -19,7 +16,7 @@ const Lines = ({ lines, tone, onFix }) => (
       <Touchable key={index} onPress={() => onFix(line)} style={styles.line}>
         <Icon name={tones[tone].icon} tone={tone} size={20} />
         <Stack grow>
-          <Body tone={tone}>{lineText(line)}</Body>
+          <Body tone={tone}>{checklistText(line)}</Body>
         </Stack>
         <Icon name="chevron-right" />
       </Touchable>

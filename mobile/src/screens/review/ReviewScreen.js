@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Caption, Notice, QueryState, Row, Screen, StatusChip, toast } from "../../components";
+import { checklistText } from "../../features/profiles/words";
 import { decideReview, useReview } from "../../features/review/useReviews";
-import { problemText } from "../../i18n";
 import { ReturnDialog } from "./ReturnDialog";
 import { ChangesSinceApproval, ReviewedProfile } from "./ReviewedProfile";
 
 const Problems = ({ problems, ...props }) =>
-  problems.length > 0 && <Notice {...props} message={problems.map(problemText).join("\n")} />;
+  problems.length > 0 && <Notice {...props} message={problems.map(checklistText).join("\n")} />;
 
 export function ReviewScreen({ navigation, route }) {
   const { t } = useTranslation();

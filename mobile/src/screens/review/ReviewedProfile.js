@@ -1,4 +1,4 @@
-import { activeMembers, hasEndedBy } from "@cooperative-erp/domain";
+import { activeMembers, hasEndedBy, holderOf } from "@cooperative-erp/domain";
 import { useTranslation } from "react-i18next";
 import { Body, Card, DataTable, Grid, KeyValues, ListRow, Section } from "../../components";
 import { birthText, idText, profileDetails, termText } from "../../features/profiles/words";
@@ -29,10 +29,11 @@ export function ChangesSinceApproval({ review: { changes, names, approved_at } }
 export function ReviewedProfile({ review: { profile, names } }) {
   const { t } = useTranslation();
   const [cbo] = profile.cbos;
+  const president = holderOf(profile.office_bearers, "president", today());
   const details = profileDetails({
     cbo,
     parent: { name: names[cbo.parent_id] },
-    representative: { name: names[cbo.representative_id] },
+    representative: { name: names[cbo.representative_id ?? president?.member_id] },
   });
   const bearers = profile.office_bearers.filter((bearer) => !hasEndedBy(bearer, today()));
   const members = activeMembers(profile.members, today());

@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Caption, Chip, List, ListRow, Screen, Tabs } from "../../components";
+import { checklistText } from "../../features/profiles/words";
 import { useReviewQueue } from "../../features/review/useReviews";
-import { formatInstant, problemText } from "../../i18n";
+import { formatInstant } from "../../i18n";
 import { CboAvatar, cboSummary } from "../profiles/CboRow";
 
 export function ReviewsScreen({ navigation }) {
@@ -30,7 +31,7 @@ export function ReviewsScreen({ navigation }) {
   );
   const flagged = (cbo) => (
     <ListRow {...rowOf(cbo, "CboProfile")} tone="danger">
-      {[...new Set(cbo.clashes.map(problemText))].map((reason) => (
+      {[...new Set(cbo.clashes.map(checklistText))].map((reason) => (
         <Caption key={reason} tone="danger">
           {reason}
         </Caption>

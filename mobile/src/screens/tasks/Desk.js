@@ -8,7 +8,7 @@ export function Desk() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queue = useReviewQueue().data;
-  const waiting = queue && queue.profiles.length + queue.duplicates.length;
+  const waiting = queue && new Set([...queue.profiles, ...queue.duplicates].map(({ id }) => id)).size;
   return (
     <Grid minWidth={280} gap="sm">
       <ListRow

@@ -1,7 +1,7 @@
 import { isSupervising, TASK_STATUSES } from "@cooperative-erp/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Caption, CountCard, Grid, Heading, List, Screen, Stack, Tabs, Title } from "../../components";
+import { Button, Caption, CountCard, Grid, Heading, List, Screen, Segmented, Stack, Title } from "../../components";
 import { today } from "../../features/records";
 import { useUser } from "../../features/session";
 import { syncNow } from "../../features/sync";
@@ -36,7 +36,7 @@ export function TasksScreen({ navigation }) {
       {supervises ? (
         <>
           <Desk />
-          <Tabs
+          <Segmented
             label={t("tasks.title")}
             options={["block", "mine"].map((value) => ({ value, label: t(`tasks.whose.${value}`) }))}
             value={whose}
