@@ -112,7 +112,10 @@ async function issue(ctx, scope, userId, { afresh }) {
     const seat = await tx.view.get("seats", seatId(userId));
     // Two trainers may set her up at the same moment; the first one's set stands.
     const enrolment = afresh ? planned : (stored ?? planned);
-    if (afresh) await clearTraining(tx, userId);
+    if (afresh) {
+      await clearTraining(tx, userId);
+      tx.transaction.afterCommit(() => void ctx.fileChores.tidy(scope.blockId));
+    }
     if (afresh || !stored || stored.batch_id !== seat?.batch_id)
       await tx.put("enrolments", { ...enrolment, batch_id: seat?.batch_id });
     if (enrolment.seed === planned.seed && !(await tx.view.get(writes[0].table, writes[0].row.id)))

@@ -20,9 +20,9 @@ export async function tidyShelf({ shelf, view, today }) {
   const receipts = indexById(await view.getMany("document_files", ids));
   for (const id of ids) {
     const facts = { document: documents.get(id), receipt: receipts.get(id), today };
-    if (shelf.has(id, "entry") || shelf.has(id, "own")) await tidyOwn(shelf, id, facts);
+    if (shelf.entry(id) || shelf.has(id, "own")) await tidyOwn(shelf, id, facts);
     // A copy lasts only as long as the server's: that is how withdrawn consent reaches other people's devices.
-    else if (!facts.receipt) await shelf.drop(id);
+    else if (!facts.receipt && !shelf.has(id, "entry")) await shelf.drop(id);
   }
 }
 
