@@ -18,9 +18,12 @@ const damaged = (cause) => new SetupError(`That file is not a whole backup: ${ca
 
 async function unpack(file, staging) {
   const isPlain = (_path, entry) => entry.type === "File" || entry.type === "Directory";
-  await tar.extract({ file, cwd: staging, strict: true, preserveOwner: false, filter: isPlain }).catch((error) => {
+  try {
+    // Otherwise files would still be appearing after a failure, while the folder is being cleared.
+    tar.extract({ file, cwd: staging, sync: true, strict: true, preserveOwner: false, filter: isPlain });
+  } catch (error) {
     throw error.syscall ? error : damaged(error.message);
-  });
+  }
   const manifestFile = join(staging, "manifest.json");
   if (![manifestFile, secretFileIn(staging)].every(existsSync)) throw damaged("its manifest or secret is missing.");
   const manifest = JSON.parse(await readFile(manifestFile, "utf8"));
