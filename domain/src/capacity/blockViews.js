@@ -2,7 +2,7 @@
 import { isInSpan, monthSpan } from "../hr/quarters.js";
 import { groupBy, indexById, sortBy, sumBy } from "../values/index.js";
 import { loadModuleCatalogue } from "./catalogue.js";
-import { impactByDomain, isGapScore, leaverIdsOf } from "./impact.js";
+import { impactByDomain, isGapScore, currentMemberIds } from "./impact.js";
 import { planItemDay, planItemState } from "./plan.js";
 import { CAPACITY_GAPS } from "./questionnaires.js";
 
@@ -37,11 +37,11 @@ export async function loadBlockNeeds(view, today) {
     view.list("evaluations"),
   ]);
   const membersById = indexById(members);
-  const leaverIds = leaverIdsOf(members, today);
+  const memberIds = currentMemberIds(members, today);
   const byShg = groupBy(evaluations, ({ subject_type, subject_id }) =>
     subject_type === "member" ? membersById.get(subject_id)?.cbo_id : subject_id,
   );
-  const shgs = groups.map((shg) => shgNeeds(shg, impactByDomain(byShg.get(shg.id) ?? [], leaverIds)));
+  const shgs = groups.map((shg) => shgNeeds(shg, impactByDomain(byShg.get(shg.id) ?? [], memberIds)));
   return {
     shgs: sortBy(
       shgs,

@@ -1,4 +1,5 @@
 // Where an SHG stands in each domain, and how far it has come.
+import { activeMembers } from "../profiles/membership.js";
 import { groupBy, sumBy } from "../values/index.js";
 import { evaluationHistory } from "./progress.js";
 import { evaluationDomains, subjectKindOf } from "./questionnaires.js";
@@ -8,8 +9,7 @@ const GAP_UP_TO = 2;
 
 export const isGapScore = (score) => score != null && score <= GAP_UP_TO;
 
-export const leaverIdsOf = (members, today) =>
-  new Set(members.filter((member) => member.left_on && member.left_on <= today).map((member) => member.id));
+export const currentMemberIds = (members, today) => new Set(activeMembers(members, today).map((member) => member.id));
 
 const average = (items, valueOf) => (items.length > 0 ? sumBy(items, valueOf) / items.length : null);
 
@@ -31,9 +31,9 @@ function domainImpact(subject, domain, latestEvaluations) {
   };
 }
 
-/** A line for each domain that the SHG's or its members' evaluations have scored. Those who left do not count. */
-export function impactByDomain(evaluations, leaverIds) {
-  const current = evaluations.filter((evaluation) => !leaverIds.has(evaluation.subject_id));
+/** A line for each domain that the SHG's or its members' evaluations have scored. Only `memberIds` count. */
+export function impactByDomain(evaluations, memberIds) {
+  const current = evaluations.filter((row) => subjectKindOf(row) === "cbo" || memberIds.has(row.subject_id));
   const bySubject = groupBy(current, (evaluation) => evaluation.subject_id);
   const latest = [...bySubject.values()].map((own) => evaluationHistory(own).at(-1));
   const byKind = groupBy(latest, subjectKindOf);

@@ -3,7 +3,7 @@ import { buildBooks } from "../books/buildBooks.js";
 import { loadBookFacts } from "../books/facts.js";
 import { sortBy } from "../values/index.js";
 import { loadModuleCatalogue } from "./catalogue.js";
-import { impactByDomain, leaverIdsOf } from "./impact.js";
+import { impactByDomain, currentMemberIds } from "./impact.js";
 import { needsFromBooks, needsFromImpact, suggestModules } from "./suggestions.js";
 
 /** planned, overdue or done. */
@@ -20,7 +20,7 @@ export async function loadCapacityPlan(view, cboId, today) {
     loadModuleCatalogue(view),
   ]);
   const needs = [
-    ...needsFromImpact(impactByDomain(evaluations, leaverIdsOf(members, today))),
+    ...needsFromImpact(impactByDomain(evaluations, currentMemberIds(members, today))),
     ...needsFromBooks({ meetings: facts.meetings, loans: buildBooks(facts, today).loans, today }),
   ];
   return {

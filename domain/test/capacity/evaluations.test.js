@@ -77,7 +77,7 @@ test("members' impact compares the same women, and leaves out those who left", (
     evaluationOf(once, "2028-06-01", 4),
     evaluationOf(gone, "2028-06-01", 0),
   ];
-  expect(impactByDomain(evaluations, new Set([gone.id]))[0]).toEqual({
+  expect(impactByDomain(evaluations, new Set([twice.id, once.id]))[0]).toEqual({
     subject: "member",
     domain: "money",
     score: 3.25,

@@ -1,29 +1,27 @@
-import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { colors, radii, sizes, spacing, tones, typography } from "../theme";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 const labelOf = ({ label, count }) => (count === undefined ? label : `${label} (${count})`);
 
-/** Switches between the parts of one screen. */
+/** Switches between the parts of one screen. They wrap, since a tab scrolled out of sight is never found. */
 export const Tabs = ({ label, options, value, onChange }) => (
-  <View style={styles.rule}>
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} role="tablist" aria-label={label}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={selected}
-            onPress={() => onChange(option.value)}
-            style={[styles.tab, selected && styles.selectedTab]}
-          >
-            <Text style={[styles.label, selected && styles.selectedLabel]}>{labelOf(option)}</Text>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+  <View role="tablist" aria-label={label} style={styles.tabs}>
+    {options.map((option) => {
+      const selected = option.value === value;
+      return (
+        <Touchable
+          key={option.value}
+          role="tab"
+          aria-selected={selected}
+          onPress={() => onChange(option.value)}
+          style={[styles.tab, selected && styles.selectedTab]}
+        >
+          <Text style={[styles.label, selected && styles.selectedLabel]}>{labelOf(option)}</Text>
+        </Touchable>
+      );
+    })}
   </View>
 );
 
@@ -50,7 +48,7 @@ export const Segmented = ({ label, options, value, onChange, disabled }) => (
 );
 
 const styles = StyleSheet.create({
-  rule: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  tabs: { flexDirection: "row", flexWrap: "wrap", borderBottomWidth: 1, borderBottomColor: colors.border },
   tab: {
     minHeight: sizes.touch,
     justifyContent: "center",

@@ -1,6 +1,9 @@
 import { api } from "../../services/api/client";
-import { useRemoteQuery } from "../records";
-import { syncNow } from "../sync";
+import { refreshRemote, useRemoteQuery } from "../records";
+import { afterEachSync, syncNow } from "../sync";
+
+// A session marked done from the calendar shows there once it has been sent. Sync does not wait for this.
+afterEachSync(() => void refreshRemote(["capacity"]));
 
 export const useBlockNeeds = () => useRemoteQuery(["capacity", "needs"], () => api.get("/capacity/needs"));
 

@@ -5,7 +5,7 @@ import {
   evaluationsOfSubject,
   impactByDomain,
   inRegisterOrder,
-  leaverIdsOf,
+  currentMemberIds,
   newId,
   totalOfAnswers,
 } from "@cooperative-erp/domain";
@@ -23,7 +23,7 @@ export const useShgEvaluations = (cboId) =>
           ...member,
           latest: historyOf("member", member.id).at(-1),
         })),
-        impact: impactByDomain(evaluations, leaverIdsOf(members, today())),
+        impact: impactByDomain(evaluations, currentMemberIds(members, today())),
       };
     },
     [cboId],

@@ -91,6 +91,7 @@ export function BlockNeeds({ domain }) {
       );
     }
     const evaluated = shgs.filter(isEvaluated).length;
+    const listed = shgs.filter((shg) => !domain || shg.gaps.includes(domain));
     const withGaps = shgs.filter((shg) => shg.gaps.length > 0).length;
     return (
       <>
@@ -107,12 +108,16 @@ export function BlockNeeds({ domain }) {
             value={domain}
             onChange={(value) => navigation.setParams({ domain: value ?? undefined })}
           />
-          <ExportableTable
-            title={t("capacity.block.needs")}
-            columns={columns}
-            rows={shgs.filter((shg) => !domain || shg.gaps.includes(domain))}
-            onRowPress={(shg) => navigation.navigate("CboProfile", { cboId: shg.id, tab: "plan" })}
-          />
+          {listed.length === 0 ? (
+            <Caption>{t("capacity.block.noneWithGap")}</Caption>
+          ) : (
+            <ExportableTable
+              title={t("capacity.block.needs")}
+              columns={columns}
+              rows={listed}
+              onRowPress={(shg) => navigation.navigate("CboProfile", { cboId: shg.id, tab: "plan" })}
+            />
+          )}
         </Section>
       </>
     );

@@ -1,12 +1,11 @@
-import { MAX_ANSWER, mayChangeEvaluation, questionnaireOf, totalOfAnswers } from "@cooperative-erp/domain";
+import { mayChangeEvaluation, questionnaireOf, totalOfAnswers } from "@cooperative-erp/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
   askToConfirm,
   Button,
-  Card,
-  ChoiceField,
+  Caption,
   DateField,
   FormProblems,
   NotFound,
@@ -23,6 +22,7 @@ import { gapText } from "../../features/capacity/words";
 import { useForm } from "../../features/forms/useForm";
 import { CboGate, removeRecord } from "../../features/records";
 import { useUser } from "../../features/session";
+import { AnswerField } from "./AnswerScale";
 
 function Tally({ form, items }) {
   const { t } = useTranslation();
@@ -55,10 +55,6 @@ function Questions({ kind, subject, evaluation, isFirst }) {
     },
   });
   const { domains, items } = questionnaireOf(form.getValues());
-  const options = Array.from({ length: MAX_ANSWER + 1 }, (_, value) => ({
-    value,
-    label: t(`capacity.answers.${value}`),
-  }));
 
   async function remove() {
     const question = { title: t("capacity.deleteEvaluation"), message: t("capacity.deleteEvaluationHelp") };
@@ -78,18 +74,17 @@ function Questions({ kind, subject, evaluation, isFirst }) {
     <Screen narrow subtitle={subject.name} footer={footer}>
       <Notice title={isFirst && t("capacity.willBeBaseline")} message={t(`capacity.howToAsk.${kind}`)} />
       <DateField form={form} name="date" disabled={disabled} />
+      <Caption>{t("capacity.scale")}</Caption>
       {domains.map(({ domain, items: own }) => (
         <Section key={domain} title={gapText(domain)}>
           {own.map((item) => (
-            <Card key={item}>
-              <ChoiceField
-                form={form}
-                name={`answers.${item}`}
-                label={`${items.indexOf(item) + 1}. ${t(`capacity.questions.${item}`)}`}
-                options={options}
-                disabled={disabled}
-              />
-            </Card>
+            <AnswerField
+              key={item}
+              form={form}
+              name={`answers.${item}`}
+              label={`${items.indexOf(item) + 1}. ${t(`capacity.questions.${item}`)}`}
+              disabled={disabled}
+            />
           ))}
         </Section>
       ))}

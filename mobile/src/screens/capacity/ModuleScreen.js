@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Body, Button, Card, Chip, NotFound, PrintButton, QueryState, Row, Screen, Title } from "../../components";
 import { useCatalogue } from "../../features/capacity/plan";
 import { durationText, gapText, modulePoints, moduleText } from "../../features/capacity/words";
@@ -29,7 +30,7 @@ export function ModuleScreen({ navigation, route: { params } }) {
           <Card key={heading} title={heading}>
             {points.map((point, index) => (
               <Row top key={index}>
-                <Body bold tone="info" style={{ flexShrink: 0 }}>{`${index + 1}.`}</Body>
+                <Body bold tone="info" style={styles.number}>{`${index + 1}.`}</Body>
                 <Body>{point}</Body>
               </Row>
             ))}
@@ -57,3 +58,7 @@ export function ModuleScreen({ navigation, route: { params } }) {
     </QueryState>
   );
 }
+
+const styles = StyleSheet.create({
+  number: { flexShrink: 0 },
+});

@@ -30,7 +30,7 @@ function Summary({ item, cbo, catalogue, leaders }) {
   const navigation = useNavigation();
   const user = useUser();
   const link = (label, icon, onPress) => (
-    <Button compact variant="secondary" icon={icon} label={t(label)} onPress={onPress} />
+    <Button grow compact variant="secondary" icon={icon} label={t(label)} onPress={onPress} />
   );
   const reopen = () => savePlanItem({ ...item, status: "planned", done_on: null, attendee_ids: null }, user);
 
@@ -62,7 +62,7 @@ function Summary({ item, cbo, catalogue, leaders }) {
               navigation.navigate("PlanItemForm", { cboId: cbo.id, itemId: item.id }),
             )}
         {mayRemovePlanItem({ actor: user, row: item }) && (
-          <Button compact variant="danger" icon="delete-outline" label={t("common.delete")} onPress={remove} />
+          <Button grow compact variant="danger" icon="delete-outline" label={t("common.delete")} onPress={remove} />
         )}
       </Row>
     </Card>

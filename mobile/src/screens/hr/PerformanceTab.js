@@ -38,18 +38,19 @@ function ManagerActions({ quarter }) {
   if (stage === "draft")
     return (
       <Button
+        grow
         icon="target"
         label={t(kpis.length > 0 ? "hr.kpi.finishSetting" : "hr.kpi.set")}
         onPress={go("KpiForm")}
       />
     );
   if (stage === "reviewed")
-    return <Button variant="secondary" label={t("hr.review.reopen")} onPress={() => reopenReview(quarter)} />;
+    return <Button grow variant="secondary" label={t("hr.review.reopen")} onPress={() => reopenReview(quarter)} />;
   return (
     stage === "issued" && (
       <>
-        <Button icon="clipboard-check-outline" label={t("hr.review.start")} onPress={go("Review")} />
-        <Button variant="secondary" label={t("hr.kpi.change")} onPress={go("KpiForm")} />
+        <Button grow icon="clipboard-check-outline" label={t("hr.review.start")} onPress={go("Review")} />
+        <Button grow variant="secondary" label={t("hr.kpi.change")} onPress={go("KpiForm")} />
       </>
     )
   );
@@ -84,7 +85,7 @@ function Scorecard({ employee, quarter, manages }) {
         {appraisal && <SyncMark table="appraisals" id={appraisal.id} />}
         <Row wrap>
           {manages && <ManagerActions quarter={quarter} />}
-          <PrintButton label={t("hr.review.print")} content={() => appraisalPaper(employee, quarter)} />
+          <PrintButton grow label={t("hr.review.print")} content={() => appraisalPaper(employee, quarter)} />
         </Row>
       </Card>
       <Section

@@ -88,11 +88,13 @@ export function ProfileTab({ employee }) {
         {mayManageStaff(useUser(), userId) && (
           <Row wrap>
             <Button
+              grow
               icon="pencil-outline"
               label={t("hr.editRecord")}
               onPress={() => navigation.navigate("StaffForm", { userId })}
             />
             <Button
+              grow
               variant="secondary"
               icon="account-switch-outline"
               label={t("hr.handover.title")}

@@ -1,5 +1,6 @@
 import { definitionOf } from "@cooperative-erp/domain";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 import {
@@ -40,10 +41,12 @@ function ReviewForm({ quarter }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  const { kpis, appraisal, response, user_id } = quarter;
+  // Saving over the rows as they were opened makes another reviewer's edit a conflict, not a loss.
+  const [opened] = useState(quarter);
+  const { kpis, appraisal, user_id } = opened;
   const measures = useMeasures(user_id, quarter.quarter);
   const save = (reviewer) => async (values) => {
-    await saveReview(quarter, values, reviewer);
+    await saveReview(opened, values, reviewer);
     toast.success(t("common.saved"));
     navigation.goBack();
   };
@@ -88,7 +91,7 @@ function ReviewForm({ quarter }) {
         );
       })}
       <Card title={t("fields.appraisal_responses.comment")} gap="xs">
-        <Body>{response?.comment ?? t("hr.review.noComment")}</Body>
+        <Body>{quarter.response?.comment ?? t("hr.review.noComment")}</Body>
       </Card>
       <TextField form={form} name="comment" multiline label={t("fields.appraisals.comment")} />
     </Screen>
