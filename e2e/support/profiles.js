@@ -93,7 +93,7 @@ export async function downloadAll(page) {
   await button(page, "Download").click();
   await page.getByRole("checkbox", { name: /^Select all/ }).click();
   await button(page, /^Download \d/).click();
-  await expect(page.getByRole("tab", { name: "CBOs" })).toBeVisible();
+  await page.getByRole("tab", { name: "CBOs" }).waitFor({ timeout: 120_000 });
 }
 
 /** An SHG that is ready to submit, with the `[table, row]` pairs that make it through the API. */

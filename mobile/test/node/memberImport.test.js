@@ -1,6 +1,7 @@
 // From a file's bytes to the rows that an import would add.
 import { memoryView, newId, planMemberImport, readMemberSheet, withCheckDigit } from "@cooperative-erp/domain";
 import { utils, write } from "@e965/xlsx";
+import { zipSync } from "fflate";
 import { expect, test } from "vitest";
 import { readSheets } from "../../src/services/files/sheetGrid.js";
 
@@ -116,6 +117,7 @@ test("a block's sheet goes to the SHGs that it names, twenty members to each", a
 
 test.each([
   ["SHEET_TOO_LONG", `Name\n${"Asha\n".repeat(5001)}`],
+  ["SHEET_TOO_LONG", zipSync({ "xl/worksheets/sheet1.xml": new Uint8Array(32_000_000) }, { level: 1 })],
   ["SHEET_EMPTY", ""],
   ["SHEET_COLUMN_MISSING", "Village,DOB\nRampur,1980"],
   ["SHEET_LETTERS_LOST", "Name,DOB\n???? ????,1980"],

@@ -141,6 +141,8 @@ export function CboDownloadScreen({ navigation }) {
         query={assigned.total > 0 ? { reload: assigned.reload } : assigned}
         data={assigned.cbos}
         keyOf={({ id }) => id}
+        initialNumToRender={8}
+        windowSize={5}
         header={header}
         empty={
           text
