@@ -18,6 +18,7 @@ import {
 import { LRUCache } from "lru-cache";
 import { ApiError } from "../utils/apiError.js";
 import { idSaltOf } from "./auth.service.js";
+import { followCourse } from "./marking.service.js";
 import { writeRecords } from "./records.service.js";
 import { readView } from "./view.service.js";
 
@@ -121,6 +122,8 @@ async function issue(ctx, scope, userId, { afresh }) {
     if (enrolment.seed === planned.seed && !(await tx.view.get(writes[0].table, writes[0].row.id)))
       await storeSet(tx, writes);
     await setTasks(tx, userId, seat && (await tx.view.get("batches", seat.batch_id)));
+    // A shorter course or a lower pass mark may be one that she has already passed.
+    await followCourse({ row: enrolment, tx });
   });
 }
 

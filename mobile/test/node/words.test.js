@@ -1,5 +1,5 @@
 // Every word that the app can show exists in every language.
-import { PROBLEM_MESSAGES } from "@cooperative-erp/domain";
+import { PROBLEM_MESSAGES, TABLES } from "@cooperative-erp/domain";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { describe, expect, test } from "vitest";
@@ -52,6 +52,10 @@ describe("the code", () => {
     const exists = (key) =>
       keys.some((known) => known === key || known.startsWith(`${key}_`) || known.startsWith(`${key}.`));
     expect([...new Set(code.match(spelled))].filter((key) => !exists(key))).toEqual([]);
+  });
+
+  test("has a name for every table", () => {
+    expect(TABLES.map(({ table }) => `tables.${table}`).filter((key) => !english.has(key))).toEqual([]);
   });
 
   test("builds keys only under prefixes that exist", () => {

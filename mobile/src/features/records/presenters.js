@@ -5,6 +5,7 @@ import { definitionOf } from "@cooperative-erp/domain";
 import { t } from "../../i18n";
 import { capacityPresenters } from "../capacity/presenters";
 import { bookPresenters } from "../books/presenters";
+import { classroomPresenters } from "../classroom/presenters";
 import { documentPresenters } from "../documents/presenters";
 import { hrPresenters } from "../hr/presenters";
 import { profilePresenters } from "../profiles/presenters";
@@ -13,6 +14,7 @@ const PRESENTERS = {
   // One line an area.
   ...capacityPresenters,
   ...bookPresenters,
+  ...classroomPresenters,
   ...documentPresenters,
   ...hrPresenters,
   ...profilePresenters,

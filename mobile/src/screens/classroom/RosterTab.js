@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Caption, Chip, DataTable, EmptyState, Row } from "../../components";
+import { Button, Caption, Chip, DataTable, EmptyState, Row, useIsWide } from "../../components";
 import { PrintButton } from "../../components/OutputButtons";
 import { lastSyncText } from "../../features/classroom/boardWords";
 import { slipsDocument } from "../../features/classroom/slips";
@@ -9,16 +9,19 @@ import { AddTraineeDialog } from "./AddTraineeDialog";
 export function RosterTab({ board: { batch, trainees }, navigation }) {
   const { t } = useTranslation();
   const [isAdding, setAdding] = useState(false);
+  const isWide = useIsWide();
   const isEmpty = trainees.length === 0;
   const adders = (
     <>
       <Button
+        grow={!isWide}
         variant={isEmpty ? "primary" : "secondary"}
         icon="file-table-outline"
         label={t("classroom.roster.import")}
         onPress={() => navigation.navigate("RosterImport", { batchId: batch.id })}
       />
       <Button
+        grow={!isWide}
         variant="secondary"
         icon="account-plus-outline"
         label={t("classroom.roster.addOne")}
@@ -56,6 +59,7 @@ export function RosterTab({ board: { batch, trainees }, navigation }) {
         <>
           <Row wrap>
             <PrintButton
+              grow={!isWide}
               label={t("classroom.slips.print")}
               content={() =>
                 slipsDocument(

@@ -72,12 +72,14 @@ function Trainee({ user, seat, progress, certificates, navigation }) {
         ) : null}
         <Row wrap>
           <PrintButton
+            grow
             compact
             label={t("classroom.slips.printOne")}
             content={() => slipsDocument(user.name, [user.id])}
           />
           {progress ? (
             <Button
+              grow
               compact
               variant="danger"
               icon="restart"
@@ -86,7 +88,7 @@ function Trainee({ user, seat, progress, certificates, navigation }) {
             />
           ) : null}
           {seat ? (
-            <Button compact variant="ghost" label={t("classroom.trainee.unseat.action")} onPress={unseat} />
+            <Button grow compact variant="ghost" label={t("classroom.trainee.unseat.action")} onPress={unseat} />
           ) : null}
         </Row>
       </Card>
