@@ -11,6 +11,9 @@ export const findRecords = (db, blockId, table, ids, transaction) =>
 export const listRecords = (db, blockId, table, homes, transaction) =>
   where(db, `table_name = :table ${homes ? "AND home IN (:homes)" : ""}`, { blockId, table, homes }, transaction);
 
+export const listCreatedBy = (db, blockId, table, userId) =>
+  where(db, "table_name = :table AND created_by = :userId AND NOT deleted", { blockId, table, userId });
+
 /** `sources` is a list of `{ homes?, tables? }`, and a record must match one of them. */
 function matching(db, sources) {
   const among = (column, values) => values && `${column} IN (${values.map((value) => db.sequelize.escape(value))})`;

@@ -1,5 +1,5 @@
 import { isSupervising, loadWorkloads, measureQuarter, planHandover, refusal } from "@cooperative-erp/domain";
-import { listRevisions } from "../repos/records.repo.js";
+import { listCreatedBy, listRevisions } from "../repos/records.repo.js";
 import { followSessionWithTask, putWrites } from "./planHooks.service.js";
 import { rowOf } from "./recordFormat.service.js";
 import { writeRecords } from "./records.service.js";
@@ -24,7 +24,7 @@ export async function measuresOf(ctx, { actor, block }, userId, quarter) {
     today: ctx.today(),
     cbos,
     cboRevisions: [...earlier.map(rowOf), ...cbos],
-    meetings: await view.list("meetings"),
+    meetings: (await listCreatedBy(ctx.db, block.id, "meetings", userId)).map(rowOf),
     planItems: await view.list("capacity_plan_items"),
     tasks: await view.list("tasks", userId),
     marks: await view.list("attempt_marks", userId),

@@ -127,3 +127,13 @@ test("staff records survive the block's reset", async () => {
   expect(await afterwards.rows("cbos")).toEqual([]);
   for (const [table, row] of Object.entries(rows)) expect(await afterwards.rows(table)).toMatchObject([{ id: row.id }]);
 });
+
+test("her meetings are counted, and a colleague's are not", async () => {
+  for (const client of [sita, gita]) {
+    const { id: cbo_id } = await addShg(client, client.user.name);
+    const entries = [{ member_id: (await addMember(client, { id: cbo_id }, "Asha")).id, present: true, savings: 100 }];
+    await add(client, "meetings", { cbo_id, type: "SHG", status: "submitted", date: "2024-05-01", entries });
+  }
+  const { meetings_recorded } = (await measures(supervisor, sita)).data;
+  expect(meetings_recorded).toMatchObject({ value: 1, records: [{ cbo_name: sita.user.name }] });
+});

@@ -6,12 +6,18 @@ const escaped = (cell) => cellText(cell).replace(/[&<>"']/g, (mark) => `&#${mark
 const element = (name, html, className) => `<${name}${className ? ` class="${className}"` : ""}>${html}</${name}>`;
 const each = (items, toHtml) => items.map(toHtml).join("");
 
+// Only long text may break inside a word, or one unbroken note would push the other columns off the paper.
+const LONG_TEXT = 40;
+const textClass = (cell) => cellText(cell).length > LONG_TEXT && "long";
+
 function tableHtml({ columns, rows, total }) {
   const isFigure = columns.map((_, index) => rows.some((row) => isFigureCell(row[index])));
   const line = (name, cells, className) =>
     element(
       "tr",
-      each(columns, (_, index) => element(name, escaped(cells[index]), isFigure[index] && "figure")),
+      each(columns, (_, index) =>
+        element(name, escaped(cells[index]), isFigure[index] ? "figure" : textClass(cells[index])),
+      ),
       className,
     );
   const body = each(rows, (row) => line("td", row)) + (total ? line("td", total, "total") : "");

@@ -5,6 +5,7 @@ export const documentStyles = ({ landscape }) => `
   h1 { margin: 0; font-size: 18pt; }
   h2 { margin: 0 0 2mm; font-size: 12pt; break-after: avoid; }
   h1, h2, p, dd, td { white-space: pre-wrap; overflow-wrap: break-word; }
+  .long { overflow-wrap: anywhere; }
   p { margin: 0 0 2mm; }
   header { padding-bottom: 2mm; border-bottom: 1.5pt solid; }
   section { margin-top: 5mm; }
