@@ -13,6 +13,7 @@ import {
   startMeeting,
   submitMeeting,
 } from "./support/meetings.js";
+import { printedPage } from "./support/people.js";
 import { box, button, choose, goHome, openTab, shown } from "./support/profiles.js";
 
 const TRAINEE = "9000000021";
@@ -123,6 +124,8 @@ test("a cut-off, the worked meeting, a correction and the registers", async ({ a
   await expect(shown(page, "The cash agrees with the books")).toBeVisible();
   await button(page, "Submit").click();
   await expect(meetingStatus(page)).toContainText("Submitted");
+  await button(page, "Print minutes").click();
+  await expect(printedPage(page)).toContainText("11 of 12 present");
   await openTab(page, "See it in the books");
   await expect(shown(page, "Loan interest").first()).toBeVisible();
   await expect
@@ -145,6 +148,8 @@ test("a cut-off, the worked meeting, a correction and the registers", async ({ a
   await expect(shown(page, "₹32,000.00")).toBeVisible();
   await openTab(page, "Passbook");
   await expect(shown(page, "₹11,053.00").first()).toBeVisible();
+  await button(page, "Print").click();
+  await expect(printedPage(page)).toContainText("11,053.00");
   await expectUsable(page);
 });
 
@@ -246,4 +251,30 @@ test("a VO's meeting, on a phone that holds only the VO, reaches the books of an
   await visitCbo(shgPhone, shg);
   await openTab(shgPhone, "Loans");
   await expect(shown(shgPhone, "₹5,000.00 outstanding")).toBeVisible();
+});
+
+test("a saved draft posts nothing, takes a loan request, and opens at a given cell", async ({ api, device }) => {
+  const { page, cbo, members, client, books } = await openShg({ api, device }, { size: 3 });
+  await startMeeting(page);
+  await fillLines(page, [{ name: "Asha Devi", present: true, savings: "Rs. 100/-" }]);
+  await button(page, "Loan request").click();
+  await choose(page, "Borrower", "Bimla Devi");
+  await box(page, "Amount").fill("2000");
+  await box(page, "Term (months)").fill("4");
+  await button(page, "Save the application").click();
+  await button(page, "Save draft").click();
+  await expect(button(page, "New meeting")).toBeVisible();
+  await expect.poll(() => client.rows("meetings")).toMatchObject([{ status: "draft" }]);
+  expect((await books()).ledger_entries).toEqual([]);
+
+  const [{ id }] = await client.rows("meetings");
+  await page.goto(`/app/cbos/${cbo.id}/meeting?meetingId=${id}&focus=entries.${members[0].id}.withdrawal`);
+  await expect(box(page, "Withdrawal: Asha Devi")).toBeFocused();
+  await page.keyboard.type("101");
+  await button(page, "Review").click();
+  await expect(shown(page, "At most ₹100.00 of savings can be withdrawn")).toBeVisible();
+  await box(page, "Withdrawal: Asha Devi").fill("40");
+  await submitMeeting(page);
+  await expect(shown(page, "Loans requested")).toBeVisible();
+  await expect.poll(async () => (await books()).balances).toMatchObject({ cash: 6000, savings_held: 6000 });
 });

@@ -7,15 +7,23 @@ export const ledgerLines = (postings) =>
     { ...source, account: credit, debit: 0, credit: amount },
   ]);
 
+/** A line's id is its source's hash ending in its number: a hash for each line took most of a request's time. */
+function lineIds(cboId) {
+  const sources = new Map();
+  return (sourceId) => {
+    if (!sources.has(sourceId))
+      sources.set(sourceId, { stem: stableId("ledger", cboId, sourceId).slice(0, -5), count: 0 });
+    const source = sources.get(sourceId);
+    source.count += 1;
+    return source.stem + source.count.toString(16).padStart(5, "0");
+  };
+}
+
 /** The books as the API gives them. Computed rows get ids that are the same wherever they are computed. */
 export function publishedBooks(books) {
   const { cbo_id, as_of, balances, par30 } = books;
-  const linesSeen = new Map();
-  const ledger_entries = ledgerLines(books.postings).map((line) => {
-    const number = (linesSeen.get(line.source_id) ?? 0) + 1;
-    linesSeen.set(line.source_id, number);
-    return { id: stableId("ledger", cbo_id, line.source_id, number), cbo_id, ...line };
-  });
+  const nextId = lineIds(cbo_id);
+  const ledger_entries = ledgerLines(books.postings).map((line) => ({ id: nextId(line.source_id), cbo_id, ...line }));
   const repayments = books.repayments.map((part) => ({
     id: part.meeting_id ? stableId("repayment", part.meeting_id, part.loan_id) : part.source_id,
     ...part,

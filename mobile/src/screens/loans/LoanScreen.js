@@ -30,7 +30,7 @@ function Details({ facts, loan, product, showDues }) {
       label: t(loan.running ? "tables.cut_offs" : "fields.loans.disbursed_on"),
       value: formatDay(loan.disbursed_on),
     },
-    isOpen && { label: t("fields.loans.oldest_due"), value: formatDay(loan.next_due_on) },
+    isOpen && { label: t("loans.nextDue"), value: formatDay(loan.next_due_on) },
     isOpen && showDues && { label: t("loans.interestDue"), value: formatAmount(loan.interest_due) },
     isOpen && showDues && { label: t("loans.dueNow"), value: formatAmount(loan.due) },
   ];

@@ -53,10 +53,12 @@ export function MeetingForm({ data, focus, showDues }) {
       {correction && <Notice tone="warning" title={t("meetings.beingCorrected")} message={correction.reason} />}
       {form.restored && <Notice icon="content-save-outline" message={t("meetings.restored")} />}
       <Card>
-        <Grid minWidth={140}>
+        <Grid minWidth={280}>
           <DateField form={form} name="date" />
-          <TextField form={form} name="place" />
-          {showDues && <AmountField form={form} name="saving_rate" />}
+          <Grid minWidth={140}>
+            <TextField form={form} name="place" />
+            {showDues && <AmountField form={form} name="saving_rate" />}
+          </Grid>
         </Grid>
         {isSecondToday && <Notice tone="warning" message={t("meetings.secondToday")} />}
       </Card>

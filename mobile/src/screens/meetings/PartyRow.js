@@ -4,7 +4,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AmountField, Body, Caption, CheckField, IconButton, Row, Stack, TextField, useIsWide } from "../../components";
-import { joined, shortAmount } from "../../features/books/words";
+import { shortAmount } from "../../features/books/words";
 import { colors, spacing } from "../../theme";
 import { ModeField } from "../books/MoneyParts";
 
@@ -13,7 +13,7 @@ function Cell({ form, path, column, name, due, arrears, onNext }) {
   const title = t(`meetings.cells.${column}`);
   return (
     <Stack grow gap="xxs">
-      <Caption aria-hidden>{joined(title, due > 0 && t("meetings.due", { amount: shortAmount(due) }))}</Caption>
+      <Caption aria-hidden>{title}</Caption>
       <AmountField
         hideLabel
         form={form}
@@ -22,6 +22,7 @@ function Cell({ form, path, column, name, due, arrears, onNext }) {
         {...(onNext && { enterKeyHint: "next", submitBehavior: "submit", blurOnSubmit: false })}
         onSubmitEditing={() => onNext?.(`${path}.${column}`)}
       />
+      {due > 0 && <Caption>{t("meetings.due", { amount: shortAmount(due) })}</Caption>}
       {arrears > 0 && <Caption tone="warning">{t("meetings.arrears", { amount: shortAmount(arrears) })}</Caption>}
     </Stack>
   );
