@@ -18,6 +18,7 @@ import { moduleOptions } from "../../features/capacity/words";
 import { useForm } from "../../features/forms/useForm";
 import { assignExercise, assignModuleToStudy, useLearningChoices, useLearningTasks } from "../../features/hr/followUp";
 import { today } from "../../features/records";
+import { exerciseTitle } from "../../features/training/words";
 import { formatDay } from "../../i18n";
 
 const USUAL_DAYS = 14;
@@ -47,7 +48,9 @@ export function FollowUpDialog({ kpi, onClose }) {
   const choices =
     kind === "module"
       ? moduleOptions(catalogue)
-      : exercises.filter(({ retired }) => !retired).map((exercise) => ({ value: exercise.id, label: exercise.title }));
+      : exercises
+          .filter(({ retired }) => !retired)
+          .map((exercise) => ({ value: exercise.id, label: exerciseTitle(exercise) }));
   return (
     <Dialog
       title={t("hr.followUp.assign")}

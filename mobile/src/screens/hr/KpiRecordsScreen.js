@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Chip, List, ListRow, Notice, Screen } from "../../components";
 import { useLearningChoices } from "../../features/hr/followUp";
 import { useMeasures } from "../../features/hr/reviews";
+import { exerciseTitle } from "../../features/training/words";
 import { formatDay } from "../../i18n";
 
 const ROUTES = {
@@ -21,7 +22,7 @@ export function KpiRecordsScreen({ navigation, route }) {
   function show(record) {
     const { table, title, cbo_name, exercise_id, day, met, score } = record;
     const exercise = exercises.find(({ id }) => id === exercise_id);
-    const [name, ...details] = [exercise && exercise.title, title, cbo_name, formatDay(day)].filter(Boolean);
+    const [name, ...details] = [exercise && exerciseTitle(exercise), title, cbo_name, formatDay(day)].filter(Boolean);
     const verdict = met !== undefined && (
       <Chip
         tone={met ? "success" : "warning"}
