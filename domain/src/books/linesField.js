@@ -4,7 +4,7 @@ import { isId } from "../values/index.js";
 import { MONEY_MODES } from "./bookRules.js";
 
 /** Several times the largest federation's membership. */
-export const MAX_LINES = 500;
+const MAX_LINES = 500;
 
 const nameField = field.text();
 const AMOUNT = ["AMOUNT_UNREADABLE", isPaise];

@@ -12,7 +12,7 @@ import { lenderOf, loanHome, throughBorrowerOrLender } from "./lender.js";
 
 const { required } = field;
 
-export const LOAN_STATUSES = ["applied", "approved", "rejected", "disbursed", "closed"];
+const LOAN_STATUSES = ["applied", "approved", "rejected", "disbursed", "closed"];
 
 const TERMS = ["borrower_type", "borrower_id", "product_id", "amount", "rate_pct", "term_months", "running"];
 const PAYOUT = ["disbursed_on", "mode", "payout_meeting_id"];

@@ -4,16 +4,7 @@ import { changedFields } from "../records/changedFields.js";
 import { problem } from "../records/problem.js";
 import { isSupervising } from "../records/roles.js";
 
-export const MEETING_FIGURES = [
-  "date",
-  "place",
-  "mode",
-  "saving_rate",
-  "entries",
-  "vouchers",
-  "cash_count",
-  "decisions",
-];
+const MEETING_FIGURES = ["date", "place", "mode", "saving_rate", "entries", "vouchers", "cash_count", "decisions"];
 
 /** The reason given by the app itself, which shows it in the reader's language. */
 export const KEPT_IN_CONFLICT = "Kept over another version in a sync conflict";

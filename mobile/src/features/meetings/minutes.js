@@ -53,7 +53,7 @@ export function summarySections(facts, meeting, { postings, opening, closing }) 
   ].filter(Boolean);
 }
 
-export function linesSection(facts, { entries }) {
+function linesSection(facts, { entries }) {
   const totals = lineTotals(entries);
   const columns = LINE_AMOUNTS.filter((name) => name === "savings" || totals[name] > 0);
   const rows = entries.map((line) => [
