@@ -1,58 +1,11 @@
 import { readFile } from "node:fs/promises";
 import AxeBuilder from "@axe-core/playwright";
-import { newId } from "@cooperative-erp/domain";
 import { read, utils } from "@e965/xlsx";
 import { unzipSync } from "fflate";
 import { cameraJpeg, chooseFile, denyCamera, inspectPicture, pdfFile, photograph } from "./support/camera.js";
+import { attachResolution, press, seen, setScene } from "./support/documents.js";
 import { expect, goOffline, goOnline, LAPTOP_SCREEN, PHONES, test } from "./support/fixtures.js";
-import { box, button, goHome, openTab, shown } from "./support/profiles.js";
-
-const press = (page, name) => button(page, name).click();
-const seen = (page, text) => expect(shown(page, text).first()).toBeVisible();
-
-/** An SHG of the trainee's, where Asha has consented to storage and Bina has not. */
-async function setScene(api, server) {
-  const trainee = await api(PHONES.trainee);
-  const cbo = {
-    id: newId(),
-    type: "SHG",
-    name: "Ganga",
-    village: "Rampur",
-    formation_date: "2020-01-01",
-    status: "draft",
-  };
-  const [asha, bina] = ["Asha", "Bina"].map((name) => ({
-    id: newId(),
-    cbo_id: cbo.id,
-    name,
-    gender: "female",
-    dob: "1990-01-01",
-    storage_consent: name === "Asha",
-  }));
-  await trainee.save(["cbos", cbo], ["members", asha], ["members", bina]);
-  const open = async (page, part = "files") => {
-    await page.goto(`/app/documents?cboId=${cbo.id}&part=${part}`);
-    await expect(page.getByRole("radio", { name: "Checklist" })).toBeVisible();
-    return page;
-  };
-  /** The bytes of the only file that the server holds, once it does. */
-  async function uploaded() {
-    await expect.poll(() => trainee.rows("document_files")).toHaveLength(1);
-    const [{ remote_key }] = await trainee.rows("document_files");
-    const reply = await fetch(`${server.url}/documents/${remote_key}`, {
-      headers: { authorization: `Bearer ${trainee.token}` },
-    });
-    return Buffer.from(await reply.arrayBuffer());
-  }
-  return { trainee, cbo, asha, bina, open, uploaded };
-}
-
-async function attachResolution(page, file) {
-  await chooseFile(page, "Attach PDF", file);
-  await seen(page, "PDF file");
-  await press(page, "Save document");
-  await expect(button(page, "Add document")).toBeVisible();
-}
+import { box, button, goHome, openTab } from "./support/profiles.js";
 
 /** The strongest channel in the middle of the page on show, and the page's shape. */
 async function pageOnShow(page, number) {
@@ -145,6 +98,11 @@ test("Acceptance 10: a 6 MB PDF is rejected with a size message, and other unfit
   await seen(phone, "Take a picture or choose a file first");
   await attachResolution(phone, good);
   await seen(phone, "1 document");
+
+  await phone.getByLabel("Search papers").fill("asha");
+  await seen(phone, "Nothing matches");
+  await phone.getByLabel("Search papers").fill("GANGA resol");
+  await seen(phone, "1 document");
 });
 
 test("Acceptance 12: camera denied explains and offers the picker; the photo is upright, small and placeless", async ({
@@ -196,14 +154,17 @@ test("a gap becomes a task, the card is masked in its pixels, and opening it is 
   await phone.getByRole("textbox", { name: "Valid until" }).fill("31/12/2020");
   await photograph(phone, "Photograph the front", { width: 1000, height: 640 });
   await phone.getByTestId("mask").dragTo(phone.getByTestId("crop"));
+  await phone.getByRole("radio", { name: "Crop" }).click();
+  await press(phone, "Make narrower");
   await press(phone, "Use this picture");
   await expect(button(phone, "Photograph the back")).toBeVisible();
   await press(phone, "Save document");
   await seen(phone, "ID proof expired");
-  const { colours } = await inspectPicture(phone, await uploaded(), [
+  const { colours, width } = await inspectPicture(phone, await uploaded(), [
     [0.5, 0.5],
     [0.5, 0.77],
   ]);
+  expect(width).toBe(970);
   expect(colours).toEqual([
     [0, 0, 0],
     [255, 255, 255],
@@ -264,39 +225,6 @@ test("a document is returned, replaced, deleted, restored, verified and exported
   expect(utils.sheet_to_json(sheet)).toMatchObject([
     { "File in this zip": "001-Ganga-Resolution.pdf", Status: "Verified" },
   ]);
-});
-
-test("a stalled upload holds up no record, a refused one is retried, and freeing space spares it", async ({
-  api,
-  device,
-  server,
-}) => {
-  const { open, uploaded, trainee } = await setScene(api, server);
-  const phone = await open(await device(PHONES.trainee));
-  const stalled = [];
-  let isStalling = true;
-  await phone
-    .context()
-    .route(`${server.url}/documents`, (route) => (isStalling ? stalled.push(route) : route.continue()));
-  for (const pages of [1, 2]) {
-    await press(phone, "Add document");
-    await attachResolution(phone, await pdfFile({ pages }));
-    await seen(phone, "Uploading");
-  }
-  await expect.poll(() => trainee.rows("documents")).toHaveLength(2);
-
-  isStalling = false;
-  await stalled[0].fulfill({ status: 422, json: { status: 422, code: "FILE_CHECKSUM" } });
-  await uploaded();
-  await goHome(phone, "Sync");
-  await seen(phone, "Upload failed");
-  await press(phone, /^Free \d/);
-  await press(phone, "Free space");
-  await seen(phone, "Space freed");
-  await press(phone, "Retry failed uploads");
-  await expect.poll(() => trainee.rows("document_files")).toHaveLength(2);
-  await open(phone);
-  await seen(phone, "On the server");
 });
 
 test("a member's photo and a CBO's resolution are saved with their forms", async ({ api, device }) => {

@@ -18,6 +18,7 @@ function bytesOf({ size, bytes }) {
 /**
  * A camera button and the file picker beside it. `onPicture` gets the bytes as they came, and what it throws is
  * shown. With `live`, the picker is offered only once the camera has proved unusable. Nothing is kept.
+ * `children(showFailure)` adds buttons to the row, whose failures show in the same place.
  */
 export function PictureButtons({ label, pickLabel, facing = "back", live, onPicture, children }) {
   const { t } = useTranslation();
@@ -77,7 +78,7 @@ export function PictureButtons({ label, pickLabel, facing = "back", live, onPict
             onPress={() => void receive(pickFromGallery())}
           />
         )}
-        {children}
+        {children?.(setFailure)}
       </Row>
       {failure && <Notice tone="danger" message={errorText(failure)} />}
       {cameraOpen && <Camera facing={facing} onDone={closeCamera} />}

@@ -2,6 +2,7 @@ import { assignmentId, documentChecklist, gapTaskId, indexById, loadDocuments, s
 import { t } from "../../i18n";
 import { api } from "../../services/api/client";
 import { saveRecords, today, useLiveQuery, useRemoteQuery, view } from "../records";
+import { getSession } from "../session";
 import { kindName, ownerName } from "./words";
 
 /** A CBO's checklist. A paper that an unfinished task asks for has that task's `assignee`. */
@@ -73,4 +74,5 @@ export async function giveGapTasks(cbo, line, { user, assignment, reaches }, due
   await saveRecords(writes);
 }
 
-export const useBlockGaps = () => useRemoteQuery(["document-gaps"], () => api.get("/document-gaps"));
+export const useBlockGaps = () =>
+  useRemoteQuery(["document-gaps"], () => api.get("/document-gaps", { params: { block: getSession().blockId } }));

@@ -1,10 +1,8 @@
 import { PDF } from "@cooperative-erp/domain";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "../../../components";
 import { PictureButtons } from "../../../components/camera/PictureButtons";
 import { Labelled } from "../../../components/inputs/Labelled";
-import { errorText } from "../../../i18n";
 import { AttachPdfButton } from "./AttachPdfButton";
 import { PartRow } from "./PartRow";
 import { dropParts, keepPicture, readPart } from "./parts";
@@ -25,7 +23,6 @@ export function PartsBox({ label, hideLabel, shape, value, onChange, error, noPd
   latest.current = parts;
   /** Pictures waiting for the editor: `{ bytes, replaces }`. An unmasked card is only ever here, in memory. */
   const [toEdit, setToEdit] = useState([]);
-  const [failure, setFailure] = useState();
   const isPdf = parts[0]?.mime === PDF;
   const nameAt = (index) => t(`documents.capture.${shape}.name`, { context: String(index), number: index + 1 });
 
@@ -65,18 +62,19 @@ export function PartsBox({ label, hideLabel, shape, value, onChange, error, noPd
       {!isPdf && parts.length < MOST_PARTS[shape] && (
         <PictureButtons
           label={t(`documents.capture.${shape}.take`, { context: String(parts.length), number: parts.length + 1 })}
-          onPicture={(bytes) => (setFailure(undefined), shape === "card" ? maskFirst([bytes]) : keep({ bytes }))}
+          onPicture={(bytes) => (shape === "card" ? maskFirst([bytes]) : keep({ bytes }))}
         >
-          {takesPdf && (
-            <AttachPdfButton
-              onPart={(part) => onChange([part])}
-              onSides={shape === "card" ? maskFirst : undefined}
-              onFailure={setFailure}
-            />
-          )}
+          {(showFailure) =>
+            takesPdf && (
+              <AttachPdfButton
+                onPart={(part) => onChange([part])}
+                onSides={shape === "card" ? maskFirst : undefined}
+                onFailure={showFailure}
+              />
+            )
+          }
         </PictureButtons>
       )}
-      {failure && <Notice tone="danger" message={errorText(failure)} />}
       {toEdit[0] && (
         <PictureEditor
           key={toEdit.length}
