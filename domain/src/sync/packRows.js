@@ -3,6 +3,18 @@
 
 const [ABSENT, LIST, OBJECT, FIRST_VALUE] = [0, 1, 2, 3];
 
+// Small picks are written as one character each, from among those that JSON does not escape.
+const PICK_LETTERS = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz!#$%&'()*+,-./:;<=>?@[]^_`{|}~";
+const PICK_OF = Object.fromEntries([...PICK_LETTERS].map((letter, pick) => [letter, pick]));
+
+const shortened = (picks) =>
+  picks.every((pick) => pick < PICK_LETTERS.length) ? picks.map((pick) => PICK_LETTERS[pick]).join("") : picks;
+
+function pickAt(picks, index) {
+  if (typeof picks === "number") return picks;
+  return typeof picks === "string" ? PICK_OF[picks[index]] : picks[index];
+}
+
 function packObjects(objects) {
   const names = new Set();
   for (const object of objects) for (const name in object) names.add(name);
@@ -25,7 +37,7 @@ function packColumn(cells) {
   });
   // Picks are left out when every cell has a value of its own, and written once when all agree.
   const column = {};
-  if (values.size < cells.length) column.p = picks.every((pick) => pick === picks[0]) ? picks[0] : picks;
+  if (values.size < cells.length) column.p = picks.every((pick) => pick === picks[0]) ? picks[0] : shortened(picks);
   if (values.size > 0) column.v = [...values.keys()];
   if (lists.length > 0)
     column.l = [lists.length, packColumn(lists.map((list) => list.length)), packColumn(lists.flat())];
@@ -57,7 +69,7 @@ function unpackColumn({ v: values = [], p: picks, l, o }, count) {
   const [lists, objects] = [l && unpackLists(l), o && unpackObjects(o)];
   const cells = new Array(count);
   for (let index = 0, list = 0, object = 0; index < count; index++) {
-    const pick = typeof picks === "number" ? picks : picks[index];
+    const pick = pickAt(picks, index);
     if (pick === LIST) cells[index] = lists[list++];
     else if (pick === OBJECT) cells[index] = objects[object++];
     else if (pick !== ABSENT) cells[index] = values[pick - FIRST_VALUE];

@@ -17,6 +17,11 @@ test("any JSON rows come back from their pages unchanged and in order", () => {
   );
 });
 
+test("a column with more distinct values than there are pick letters comes back unchanged", () => {
+  const rows = [{ id: newId(), amounts: Array.from({ length: 400 }, (_, index) => index % 200) }];
+  expect(rowsOfPages(toPages(rows))).toEqual(rows);
+});
+
 test("a member's id is written once a page, however many meetings name her", () => {
   const memberId = newId();
   const meetings = Array.from({ length: 40 }, () => ({

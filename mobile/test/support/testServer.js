@@ -23,6 +23,9 @@ export async function startTestServer({ onDisk } = {}) {
     get url() {
       return running.url;
     },
+    get ctx() {
+      return running.ctx;
+    },
     codeFor: () => "123456",
     restart,
     async backUp() {

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { changeUser } from "../../../../server/services/users.service.js";
 import { readServerAddress } from "../../../src/services/session/serverAddress.js";
 import { faults, settle } from "../../support/phone.js";
 import { saveGroup } from "../../support/scenes.js";
@@ -56,6 +57,20 @@ test("outage as sign-out: a 503 keeps her signed in; a true 401 signs her out wi
   phone.network = undefined;
   await phone.signIn(PHONES.trainee);
   expect(await phone.ops()).toHaveLength(4);
+});
+
+test("deactivation signs her out and keeps her work, which is sent once she is let back in", async () => {
+  const phone = await world.phone();
+  await saveGroup(phone);
+  const [{ id }, actor] = [phone.session.user, (await world.api(PHONES.admin)).user];
+  await changeUser(world.server.ctx, { actor, id, changes: { active: false } });
+  await expect(phone.sync()).rejects.toMatchObject({ status: 401 });
+  await settle();
+  expect(phone.session).toMatchObject({ user: null, endedBy: "ACCOUNT_INACTIVE" });
+
+  await changeUser(world.server.ctx, { actor, id, changes: { active: true } });
+  await (await phone.signIn(PHONES.trainee)).sync();
+  expect(await world.rows("members")).toHaveLength(3);
 });
 
 async function openOnDay(phone, day) {
