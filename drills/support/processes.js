@@ -12,8 +12,8 @@ const PATH = [process.env.PATH, "/usr/sbin"].join(delimiter);
 const running = new Set();
 
 /** Starts a program, and keeps what it prints. */
-export function launch(command, args, { env, cwd = ROOT } = {}) {
-  const child = spawn(command, args, { cwd, env: { ...process.env, PATH, ...env } });
+export function launch(command, args, { env, ...options } = {}) {
+  const child = spawn(command, args, { cwd: ROOT, ...options, env: { ...process.env, PATH, ...env } });
   const program = {
     pid: child.pid,
     output: "",
@@ -76,7 +76,7 @@ export async function inScratchFolder(work) {
 }
 
 /** The real server in a process of its own, on loopback. */
-export async function launchApi({ dataDir, databaseUrl = "", port = 0, command = "server/cli.js", cwd, env }) {
+export async function launchApi({ dataDir, databaseUrl = "", port = 0, command = "server/cli.js", cwd = ROOT, env }) {
   const settings = { DATA_DIR: dataDir, DATABASE_URL: databaseUrl, HOST: "127.0.0.1", PORT: port, ...env };
   const program = launch(process.execPath, [command, "start"], { cwd, env: settings });
   const [, url] = await waitFor(program, () => /Listening on (\S+)\n/.exec(program.output));
