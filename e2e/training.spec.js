@@ -1,16 +1,12 @@
-import { EXERCISES, newId } from "@cooperative-erp/domain";
+import { amountAsTyped, buildScene, EXERCISES, newId } from "@cooperative-erp/domain";
 import { CLASS, signInBySlip, startBatch } from "./support/classroom.js";
 import { expect, LAPTOP_SCREEN, PHONES, test } from "./support/fixtures.js";
 import { handIn } from "./support/learner.js";
+import { fillLines, submitMeeting } from "./support/meetings.js";
 import { printedPage, seedShg, syncUp } from "./support/people.js";
 import { box, button, downloadAll, goHome, openTab, shown } from "./support/profiles.js";
 
 const MEETING = EXERCISES.find(({ slug }) => slug === "ordinary_meeting");
-
-function anExtraZero(entries) {
-  const { key, right } = entries.find(({ column, right }) => column === "savings" && right > 0);
-  return { [key]: right * 10 };
-}
 
 test("a class runs from roster to certificate", async ({ device, api }) => {
   const office = await api(PHONES.supervisor);
@@ -33,7 +29,27 @@ test("a class runs from roster to certificate", async ({ device, api }) => {
   const asha = await api(CLASS[0].phone);
 
   await test.step("the board names her mistake, and the trainer returns the attempt", async () => {
-    await handIn(asha, MEETING.id, anExtraZero);
+    await button(phone, new RegExp(`^(?!Mark).*${MEETING.title}`)).click();
+    await button(phone, "Start: Practice").click();
+    await button(phone, "Open the work").click();
+    await expect.poll(() => asha.rows("exercise_attempts")).toHaveLength(1);
+    const [{ cbo, parties, meeting }] = buildScene(MEETING, (await asha.rows("exercise_attempts"))[0]).parts;
+    await button(phone, "Papers").click();
+    await expect(phone.getByRole("dialog")).toContainText(`Meeting register: ${cbo.name}`);
+    await button(phone, "Close").click();
+    const lines = meeting.entries.map(({ member_id, savings, repayment }, index) => ({
+      name: parties.find(({ id }) => id === member_id).name,
+      present: true,
+      savings: amountAsTyped(savings) + (index === 0 ? "0" : ""),
+      repayment: repayment ? amountAsTyped(repayment) : undefined,
+    }));
+    await fillLines(phone, lines);
+    await submitMeeting(phone, { unusual: true });
+    await button(phone, "Back to the exercise").click();
+    await button(phone, "Check my work").click();
+    await expect(shown(phone, "An extra zero (−10)")).toBeVisible();
+    await syncUp(phone);
+
     await openTab(trainer, "Class board");
     await trainer.reload();
     await expect(shown(trainer, "An extra zero")).toBeVisible();
@@ -74,5 +90,8 @@ test("a class runs from roster to certificate", async ({ device, api }) => {
     await button(trainer, "Print certificate").click();
     await expect(printedPage(trainer)).toContainText("Asha Devi");
     await expect(printedPage(trainer)).toContainText("with a score of 100");
+    await syncUp(phone);
+    await phone.goto("/app/course");
+    await expect(button(phone, "Print certificate")).toBeVisible();
   });
 });

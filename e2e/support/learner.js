@@ -3,9 +3,8 @@ import { solve } from "../../domain/test/training/solve.js";
 
 /**
  * Does a meeting exercise from its key and hands it in, as an outside program on an `api` client.
- * `slipsFor(entries)` gives the answers that she gets wrong.
  */
-export async function handIn({ user, save, rows }, exerciseId, slipsFor = () => ({})) {
+export async function handIn({ user, save, rows }, exerciseId) {
   const today = dayAt(Date.now());
   const number = (await rows("exercise_attempts")).length + 1;
   const attempt = { id: newId(), user_id: user.id, exercise_id: exerciseId, number, mode: "test", started_on: today };
@@ -23,6 +22,6 @@ export async function handIn({ user, save, rows }, exerciseId, slipsFor = () => 
     reopened() {},
     letOthersAct() {},
   };
-  await solve(desk, slipsFor(scene.entries));
+  await solve(desk);
   await save(...writes, ["hand_ins", { id: newId(), user_id: user.id, attempt_id: attempt.id, number: 1 }]);
 }

@@ -7,6 +7,7 @@ import { removeAfterAsking } from "../../features/books/removeAfterAsking";
 import { partyName } from "../../features/books/words";
 import { today, useLiveQuery } from "../../features/records";
 import { useUser } from "../../features/session";
+import { DuesGate } from "../../features/training/DuesGate";
 import { formatDay } from "../../i18n";
 import { BooksGate } from "../books/BooksGate";
 import { Decision, Payout, Repayment } from "./LoanActions";
@@ -129,7 +130,7 @@ export function LoanScreen({ route: { params } }) {
   const query = useLiveQuery((view) => loadLoan(view, params), [params.cboId, params.loanId]);
   return (
     <BooksGate cboId={params.cboId} query={query}>
-      {(data) => <Loan key={params.loanId} {...data} showDues />}
+      {(data) => <DuesGate>{(showDues) => <Loan key={params.loanId} {...data} showDues={showDues} />}</DuesGate>}
     </BooksGate>
   );
 }

@@ -1,4 +1,5 @@
 import { useMeeting } from "../../features/meetings/useMeeting";
+import { DuesGate } from "../../features/training/DuesGate";
 import { BooksGate } from "../books/BooksGate";
 import { MeetingForm } from "./MeetingForm";
 import { SubmittedMeeting } from "./SubmittedMeeting";
@@ -11,7 +12,9 @@ export function MeetingScreen({ route: { params } }) {
         data.meeting?.status === "submitted" ? (
           <SubmittedMeeting facts={data.facts} meeting={data.meeting} />
         ) : (
-          <MeetingForm key={meetingId} data={data} focus={focus} showDues />
+          <DuesGate>
+            {(showDues) => <MeetingForm key={meetingId} data={data} focus={focus} showDues={showDues} />}
+          </DuesGate>
         )
       }
     </BooksGate>

@@ -1,11 +1,11 @@
 import { buildScene, explainMarks, formatAmount, isSameAnswer, loadExercise } from "@cooperative-erp/domain";
 import { useTranslation } from "react-i18next";
-import { CountCard, DataTable, Grid, Notice, QueryState, Section } from "../../components";
+import { Button, CountCard, DataTable, Grid, Notice, QueryState, Row, Section } from "../../components";
 import { accountText } from "../../features/books/words";
 import { useLiveQuery } from "../../features/records";
 import { answerText, entryName, mistakeName } from "../../features/training/words";
 
-function Slip({ kind, cost, differences, effects }) {
+function Slip({ kind, cost, differences, effects, onOpen }) {
   const { t } = useTranslation();
   const lines = [
     ...differences.map(({ entry, expected, actual }) =>
@@ -22,11 +22,24 @@ function Slip({ kind, cost, differences, effects }) {
       }),
     ),
   ];
-  return <Notice tone="warning" title={`${mistakeName(kind)} (−${cost})`} message={lines.join("\n")} />;
+  return (
+    <Notice tone="warning" title={`${mistakeName(kind)} (−${cost})`} message={lines.join("\n")}>
+      {onOpen && differences.length > 0 ? (
+        <Row>
+          <Button
+            compact
+            variant="secondary"
+            label={t("training.correct")}
+            onPress={() => onOpen(differences[0].entry)}
+          />
+        </Row>
+      ) : null}
+    </Notice>
+  );
 }
 
-/** One marked hand-in beside its key. It needs none of the trainee's CBOs on this device. */
-export function AttemptReview({ attempt, marks }) {
+/** One marked hand-in beside its key, or if `brief` only its slips. It needs none of the trainee's CBOs on this device. */
+export function AttemptReview({ attempt, marks, brief, onOpen }) {
   const { t } = useTranslation();
   const query = useLiveQuery(
     async (view) => {
@@ -49,30 +62,32 @@ export function AttemptReview({ attempt, marks }) {
             />
           </Grid>
           {slips.map((slip, index) => (
-            <Slip key={index} {...slip} />
+            <Slip key={index} {...slip} onOpen={onOpen} />
           ))}
-          <Section title={t("marking.besideKey")}>
-            <DataTable
-              rows={entries.filter(({ key, right, type }) => right || answers[key] || type === "attendance")}
-              keyOf={({ key }) => key}
-              toneOf={(entry) => (isSameAnswer(entry, entry.right, answers[entry.key]) ? undefined : "danger")}
-              columns={[
-                { key: "name", title: t("marking.entry"), flex: 1.3, render: entryName },
-                {
-                  key: "hers",
-                  title: t("marking.entered"),
-                  numeric: true,
-                  render: (entry) => answerText(entry, answers[entry.key]),
-                },
-                {
-                  key: "right",
-                  title: t("marking.key"),
-                  numeric: true,
-                  render: (entry) => answerText(entry, entry.right),
-                },
-              ]}
-            />
-          </Section>
+          {!brief && (
+            <Section title={t("marking.besideKey")}>
+              <DataTable
+                rows={entries.filter(({ key, right, type }) => right || answers[key] || type === "attendance")}
+                keyOf={({ key }) => key}
+                toneOf={(entry) => (isSameAnswer(entry, entry.right, answers[entry.key]) ? undefined : "danger")}
+                columns={[
+                  { key: "name", title: t("marking.entry"), flex: 1.3, render: entryName },
+                  {
+                    key: "hers",
+                    title: t("marking.entered"),
+                    numeric: true,
+                    render: (entry) => answerText(entry, answers[entry.key]),
+                  },
+                  {
+                    key: "right",
+                    title: t("marking.key"),
+                    numeric: true,
+                    render: (entry) => answerText(entry, entry.right),
+                  },
+                ]}
+              />
+            </Section>
+          )}
         </>
       )}
     </QueryState>
