@@ -29,7 +29,7 @@ test("a class runs from roster to certificate", async ({ device, api }) => {
   const asha = await api(CLASS[0].phone);
 
   await test.step("the board names her mistake, and the trainer returns the attempt", async () => {
-    await button(phone, new RegExp(`^(?!Mark).*${MEETING.title}`)).click();
+    await button(phone, new RegExp(MEETING.title)).click();
     await button(phone, "Start: Practice").click();
     await button(phone, "Open the work").click();
     await expect.poll(() => asha.rows("exercise_attempts")).toHaveLength(1);

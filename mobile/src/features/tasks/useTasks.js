@@ -36,6 +36,8 @@ async function routeOf(task) {
 /** Gives where a task leads. Opening one's own pending task starts it. */
 export async function openTask(task, user) {
   const route = await routeOf(task);
-  if (route && task.assignee_id === user.id && task.status === "pending") await setTaskStatus(task, "in_progress");
+  // The server moves an exercise's task along with her attempts.
+  const starts = task.status === "pending" && task.target_type !== "exercise";
+  if (route && task.assignee_id === user.id && starts) await setTaskStatus(task, "in_progress");
   return route;
 }

@@ -11,6 +11,7 @@ function wordText(word) {
 }
 
 function cellText(cell) {
+  if (Array.isArray(cell)) return cell.map(cellText).join(", ");
   if (cell?.name) return nameText(cell.name);
   if (cell?.word) return i18n.exists(`values.${cell.word}`) ? valueText(cell.word) : wordText(cell.word);
   if (cell?.day) return formatDay(cell.day);

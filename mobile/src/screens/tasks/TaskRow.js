@@ -1,10 +1,11 @@
-import { isSupervising, isTaskOverdue } from "@cooperative-erp/domain";
+import { EXERCISES, isSupervising, isTaskOverdue } from "@cooperative-erp/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { askToConfirm, Button, ListRow, Row, StatusChip, toast } from "../../components";
 import { SyncMark, today } from "../../features/records";
 import { useUser } from "../../features/session";
 import { deleteTask, openTask, setTaskStatus } from "../../features/tasks/useTasks";
+import { exerciseTitle } from "../../features/training/words";
 import { formatDay } from "../../i18n";
 
 export function TaskRow({ task, assignee }) {
@@ -44,10 +45,10 @@ export function TaskRow({ task, assignee }) {
   );
   return (
     <ListRow
-      title={task.title}
+      title={exerciseTitle(EXERCISES.find(({ id }) => id === task.target_id) ?? task)}
       subtitle={[assignee, task.due && t("tasks.due", { day: formatDay(task.due) })].filter(Boolean).join(" · ")}
       onPress={task.target_id ? () => open().catch(toast.error) : undefined}
-      actions={actions}
+      actions={isOwn && task.target_type === "exercise" ? undefined : actions}
     >
       <Row wrap gap="xs">
         <StatusChip status={task.status} />
