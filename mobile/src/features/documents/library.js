@@ -52,7 +52,8 @@ function matcherOf(search) {
 }
 
 /** The newest `limit` entries that pass the filters, with their `total`. Owners are read only for what is shown. */
-export async function findEntries(view, { cboId, ownerType, ownerId, kind, show = "all", search }, limit = Infinity) {
+export async function findEntries(view, filters, { limit = Infinity, rowsOnly = false } = {}) {
+  const { cboId, ownerType, ownerId, kind, show = "all", search } = filters;
   const day = today();
   const passes = (document) =>
     Boolean(document.deleted_on) === (show === "deleted") &&
@@ -60,7 +61,8 @@ export async function findEntries(view, { cboId, ownerType, ownerId, kind, show 
     (!ownerId || document.owner_id === ownerId) &&
     (!kind || document.kind === kind) &&
     SHOWS[show](document, day);
-  const chosen = latestVersions(await loadDocuments(view, cboId ?? undefined)).filter(passes);
+  const all = await (rowsOnly ? view.list("documents", cboId) : loadDocuments(view, cboId));
+  const chosen = latestVersions(all).filter(passes);
   const documents = sortBy(chosen, (document) => -addedAt(document));
   if (!search && show !== "unsent") {
     return { total: documents.length, entries: await toEntries(view, documents.slice(0, limit)) };
