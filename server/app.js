@@ -8,7 +8,7 @@ import { beginRequest, logRequests } from "./middlewares/requests.js";
 import { API_ROUTERS } from "./routes/index.js";
 import { pageRoutes } from "./routes/pages.routes.js";
 
-const SECURITY_HEADERS = {
+const PAGE_HEADERS = {
   // The viewer and the face match run as inline pages in frames, which inherit this policy and then tighten it.
   contentSecurityPolicy: {
     useDefaults: false,
@@ -26,6 +26,13 @@ const SECURITY_HEADERS = {
   strictTransportSecurity: false,
 };
 
+// Data is never a page, so it needs only these; a page's headers would add 450 bytes to every reply.
+const DATA_HEADERS = [
+  helmet.xPoweredBy(),
+  helmet.xContentTypeOptions(),
+  helmet.contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: ["'none'"] } }),
+];
+
 // Any origin may call: access rests on the bearer token, and there are no cookies.
 const CROSS_ORIGIN = { exposedHeaders: ["ETag", "Content-Range", "Retry-After", "X-Request-Id"], maxAge: 7200 };
 
@@ -38,8 +45,8 @@ export function createApp(ctx) {
 
   app.use(beginRequest(ctx));
   if (config.logRequests) app.use(logRequests(config.log));
-  app.use(helmet(SECURITY_HEADERS), cors(CROSS_ORIGIN), compression());
-  app.use(API_ROUTERS, pageRoutes(config.appDir));
+  app.use(DATA_HEADERS, cors(CROSS_ORIGIN), compression());
+  app.use(API_ROUTERS, helmet(PAGE_HEADERS), pageRoutes(config.appDir));
   app.use(notFound, answerError);
   return app;
 }

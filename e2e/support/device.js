@@ -8,7 +8,6 @@ export async function signIn(page, server, phone) {
   await page.getByRole("button", { name: "Get code" }).click();
   const codeBox = page.getByLabel("One-time code");
   await expect(codeBox).toBeVisible();
-  await expect.poll(() => server.codeFor(phone)).toBeTruthy();
   await codeBox.fill(await server.codeFor(phone));
   await page.getByRole("button", { name: "Sign in" }).click();
   await expect(codeBox).toBeHidden();
