@@ -37,6 +37,7 @@ export const cutOffs = defineRecord({
   sharedDown: () => true,
   async check({ row, before, home, actor, today, view }) {
     const cbo = await view.get("cbos", home);
+    if (!cbo) return [problem("MISSING_OWNER")];
     const firstDay = await firstEntryDay(view, home);
     return [
       row.id !== cutOffId(home) && problem("INVALID_VALUE", "id"),

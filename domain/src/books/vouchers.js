@@ -1,6 +1,7 @@
 // A voucher is a receipt, payment or transfer that belongs to no member and no loan given.
 import { defineRecord } from "../records/defineRecord.js";
 import { field } from "../records/fields.js";
+import { problem } from "../records/problem.js";
 import { authorOrSupervisors, bookDateProblem, modeField } from "./bookRules.js";
 
 const { required } = field;
@@ -36,7 +37,9 @@ export const vouchers = defineRecord({
   fields: { cbo_id: required(field.id()), date: required(field.day()), ...voucherFields },
   mayWrite: authorOrSupervisors,
   mayDelete: authorOrSupervisors,
-  check: async ({ row, home, today, view }) => [
-    await bookDateProblem({ cbo: await view.get("cbos", home), day: row.date, today, view }),
-  ],
+  async check({ row, home, today, view }) {
+    const cbo = await view.get("cbos", home);
+    if (!cbo) return [problem("MISSING_OWNER")];
+    return [await bookDateProblem({ cbo, day: row.date, today, view })];
+  },
 });

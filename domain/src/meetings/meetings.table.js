@@ -73,6 +73,7 @@ export const meetings = defineRecord({
   async check(context) {
     const { row, home, today, view } = context;
     const cbo = await view.get("cbos", home);
+    if (!cbo) return [problem("MISSING_OWNER")];
     return [
       row.type !== cbo.type && problem("MEETING_TYPE_DIFFERS", "type"),
       await bookDateProblem({ cbo, day: row.date, today, view }),

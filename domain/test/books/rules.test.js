@@ -12,6 +12,15 @@ import { createWorld, rupees, supervisor, TODAY, trainee } from "./world.js";
 const refused = (work, code) => expect(work).rejects.toMatchObject({ code });
 const reopened = (meeting, actor = trainee) => reopenedMeeting(meeting, { reason: "Miscounted", actor, today: TODAY });
 
+test("nothing is entered in the books of a CBO that is not on the device", async () => {
+  const { meet, cutOff, save } = createWorld();
+  const unknown = { id: newId(), type: "SHG" };
+  await refused(meet(unknown, TODAY, []), "MISSING_OWNER");
+  await refused(cutOff(unknown, TODAY, {}, supervisor), "MISSING_OWNER");
+  const voucher = { cbo_id: unknown.id, date: TODAY, kind: "expense", amount: 100 };
+  await refused(save("vouchers", voucher, supervisor), "MISSING_OWNER");
+});
+
 describe("a meeting", () => {
   test("lies between formation or the cut-off, and today", async () => {
     const { meet, cutOff, shg } = createWorld();

@@ -43,6 +43,14 @@ async function press(name) {
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
 
+test.each(Object.values(ROLE_OF))("no two routes of the %s share a name or a path", (role) => {
+  const repeated = (values) => values.filter((value, index) => values.indexOf(value) !== index);
+  const routes = routesFor(role);
+  expect(repeated(["Home", ...routes.map(({ name }) => name)])).toEqual([]);
+  // Paths that differ only in what their params are called match the same URLs.
+  expect(repeated(routes.map(({ path }) => path.replace(/:\w+/g, ":")))).toEqual([]);
+});
+
 test("a new phone asks for the server's address first", async () => {
   render(<App />);
   await type("Server address", "192.168.1.5:4000/app/");
