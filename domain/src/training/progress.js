@@ -23,12 +23,20 @@ export function courseOf(batch) {
   };
 }
 
+export const loadCourse = async (view, { batch_id }) => courseOf(batch_id && (await view.get("batches", batch_id)));
+
 const inTurn = (rows) =>
   sortBy(
     rows,
     ({ number }) => number,
     ({ id }) => id,
   );
+
+/** The ids of the attempts that their owner has since started afresh. */
+export function supersededAttemptIds(attempts) {
+  const runs = groupBy(inTurn(attempts), ({ user_id, exercise_id }) => `${user_id}/${exercise_id}`);
+  return new Set([...runs.values()].flatMap((run) => run.slice(0, -1).map(({ id }) => id)));
+}
 
 function standing(course, exercise, { attempts: all, handIns, marks, comments }) {
   const attempts = inTurn(all.filter((attempt) => attempt.exercise_id === exercise.id)).map((attempt) => {
@@ -67,7 +75,7 @@ function standing(course, exercise, { attempts: all, handIns, marks, comments })
 export async function loadProgress(view, userId, provisional = []) {
   const enrolment = await view.get("enrolments", enrolmentId(userId));
   if (!enrolment) return null;
-  const course = courseOf(enrolment.batch_id && (await view.get("batches", enrolment.batch_id)));
+  const course = await loadCourse(view, enrolment);
   const [attempts, handIns, marks, comments, tasks] = await Promise.all(
     ["exercise_attempts", "hand_ins", "attempt_marks", "attempt_comments", "tasks"].map((table) =>
       view.list(table, userId),

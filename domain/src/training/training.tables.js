@@ -5,6 +5,7 @@ import { problem } from "../records/problem.js";
 import { nobody, supervisors } from "../records/roles.js";
 import { enrolmentId, MODES } from "./course.js";
 import { customExercises } from "./customExercises.table.js";
+import { loadCourse } from "./progress.js";
 
 const { required } = field;
 const MAX_COUNT = 100_000;
@@ -41,10 +42,15 @@ const attempts = defineRecord({
     started_on: required(field.day()),
   },
   mayWrite: ownNewRow,
-  check: async ({ row, today, view }) => [
-    row.started_on > today && problem("DATE_IN_FUTURE", "started_on"),
-    !(await view.get("enrolments", enrolmentId(row.user_id))) && problem("NOT_ENROLLED"),
-  ],
+  async check({ row, today, view }) {
+    const enrolment = await view.get("enrolments", enrolmentId(row.user_id));
+    if (!enrolment) return [problem("NOT_ENROLLED")];
+    const { modes } = await loadCourse(view, enrolment);
+    return [
+      row.started_on > today && problem("DATE_IN_FUTURE", "started_on"),
+      !modes.includes(row.mode) && problem("MODE_NOT_OPEN", "mode"),
+    ];
+  },
 });
 
 /** Asks for an attempt to be marked. It carries no marks: the server works those out from her records. */

@@ -1,7 +1,8 @@
 // The one marking engine. The phone runs it for her at once, and the server again on the records that reach it.
+import { balancesOf } from "../../books/accounts.js";
 import { sumBy } from "../../values/index.js";
 import { PARTS } from "../parts/index.js";
-import { balanceChanges, balancesWith, hasBooks, loadBalances } from "./books.js";
+import { balanceChanges, hasBooks, loadPostings, memberChanges, postingsWith } from "./books.js";
 import { isSameAnswer, keyOf } from "./entries.js";
 import { findSlips } from "./findSlips.js";
 
@@ -35,7 +36,7 @@ export async function markScene(scene, view, today) {
   const isStarted = differing.every(({ cost = 0 }) => cost < 100);
   const stray =
     hasBooks(scene) && isStarted
-      ? balanceChanges(await balancesWith(scene, answers), await loadBalances(scene, view))
+      ? balanceChanges(await postingsWith(scene, answers), await loadPostings(scene, view))
       : [];
   const slips = slipsOf(scene, { wrong, stray });
   const score = Math.max(0, 100 - sumBy(slips, (slip) => costOf(scene, slip)));
@@ -49,17 +50,21 @@ export async function markScene(scene, view, today) {
 export async function explainMarks(scene, marks) {
   const key = keyOf(scene.entries);
   const answers = answersOf(scene, marks);
-  const right = hasBooks(scene) ? await balancesWith(scene, key) : {};
-  const balancesFor = (given) => (hasBooks(scene) ? balancesWith(scene, given) : {});
+  const postingsFor = (given) => (hasBooks(scene) ? postingsWith(scene, given) : []);
+  const right = await postingsFor(key);
+  async function effectsOf({ kind, differences }) {
+    if (kind === "books_differ") return marks.stray;
+    if (!hasBooks(scene)) return [];
+    const slipped = Object.fromEntries(differences.map(({ entry, actual }) => [entry.key, actual]));
+    const postings = await postingsFor({ ...key, ...slipped });
+    return [...balanceChanges(right, postings), ...memberChanges(scene, right, postings)];
+  }
   const slips = [];
   for (const slip of slipsOf(scene, marks)) {
-    const slipped = Object.fromEntries(slip.differences.map(({ entry, actual }) => [entry.key, actual]));
-    const effects =
-      slip.kind === "books_differ" ? marks.stray : balanceChanges(right, await balancesFor({ ...key, ...slipped }));
-    slips.push({ ...slip, cost: costOf(scene, slip), effects });
+    slips.push({ ...slip, cost: costOf(scene, slip), effects: await effectsOf(slip) });
   }
-  const hers = await balancesFor(answers);
+  const [due, hers] = [right, await postingsFor(answers)].map(balancesOf);
   for (const { account, change } of marks.stray) hers[account] += change;
-  const books = Object.keys(right).map((account) => ({ account, right: right[account], actual: hers[account] }));
+  const books = Object.keys(due).map((account) => ({ account, right: due[account], actual: hers[account] }));
   return { answers, slips, books: books.filter((line) => line.right !== 0 || line.actual !== 0) };
 }

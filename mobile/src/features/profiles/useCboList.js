@@ -1,4 +1,11 @@
-import { federationTree, groupBy, matchesSearch, searchableText, soundKeys } from "@cooperative-erp/domain";
+import {
+  federationTree,
+  groupBy,
+  matchesSearch,
+  searchableText,
+  soundKeys,
+  supersededAttemptIds,
+} from "@cooperative-erp/domain";
 import { useMemo } from "react";
 import { useLiveQuery } from "../records";
 import { readOutbox, stateOf } from "../sync/useOutbox";
@@ -21,13 +28,7 @@ const useMemberIndex = sharedQuery(async (view) => {
 /** An exercise's CBOs are listed only while it is the latest attempt at that exercise. */
 async function loadCbos(view) {
   const cbos = await view.list("cbos");
-  const attempts = await view.getMany(
-    "exercise_attempts",
-    cbos.map((cbo) => cbo.attempt_id),
-  );
-  const isSuperseded = (attempt) =>
-    attempts.some(({ exercise_id, number }) => exercise_id === attempt.exercise_id && number > attempt.number);
-  const hidden = new Set(attempts.filter(isSuperseded).map(({ id }) => id));
+  const hidden = supersededAttemptIds(await view.list("exercise_attempts"));
   return {
     tree: federationTree(cbos.filter((cbo) => !hidden.has(cbo.attempt_id))),
     held: new Set(await view.heldCboIds()),

@@ -46,11 +46,17 @@ export function useExercise(exerciseId) {
   );
 }
 
-/** The attempt that she started last, until it is handed in as a test or is all right. */
-export async function loadOpenWork(view, userId) {
+/**
+ * The attempt that a screen's `place` belongs to, or else the one that she started last, until it is handed in as a
+ * test or is all right.
+ */
+export async function loadOpenWork(view, userId, place) {
   const standings =
     (await loadOwnProgress(view, userId))?.standings.filter(({ attempts }) => attempts.length > 0) ?? [];
-  const standing = sortBy(standings, ({ attempts }) => attempts.at(-1).updated_at).at(-1);
+  const attemptId = place.cboId ? (await view.get("cbos", place.cboId))?.attempt_id : place.attemptId;
+  const standing =
+    standings.find(({ exercise, attempts }) => exercise.id === place.exerciseId || attempts.at(-1).id === attemptId) ??
+    sortBy(standings, ({ attempts }) => attempts.at(-1).updated_at).at(-1);
   const attempt = standing?.attempts.at(-1);
   return attempt && !isClosed(attempt) && attempt.marks.at(-1)?.score !== 100 ? workOn(view, standing) : null;
 }

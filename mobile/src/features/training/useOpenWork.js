@@ -24,17 +24,17 @@ async function playOthers(scene) {
   toast.info(t("training.moves.conflict"));
 }
 
-/** The attempt under way, if any. While it is open, the app plays the reviewer and the colleague in it. */
-export function useOpenWork() {
+/** The attempt under way on a screen, if any. While it is open, the app plays the reviewer and the colleague in it. */
+export function useOpenWork({ cboId, attemptId, exerciseId } = {}) {
   const { id } = useUser();
   const { data: work } = useLiveQuery(
     async (records) => {
-      const open = await loadOpenWork(records, id);
+      const open = await loadOpenWork(records, id, { cboId, attemptId, exerciseId });
       // Read here so that the query runs again when it becomes someone else's turn.
       if (open) await nextScriptedMove(open.scene, records);
       return open;
     },
-    [id],
+    [id, cboId, attemptId, exerciseId],
   );
   useEffect(() => {
     if (work) inTurn(() => playOthers(work.scene)).catch(toast.error);

@@ -1,7 +1,7 @@
 import { buildScene, explainMarks, formatAmount, isSameAnswer, loadExercise } from "@cooperative-erp/domain";
 import { useTranslation } from "react-i18next";
 import { Button, CountCard, DataTable, Grid, Notice, QueryState, Row, Section } from "../../components";
-import { accountText } from "../../features/books/words";
+import { accountText, joined } from "../../features/books/words";
 import { useLiveQuery } from "../../features/records";
 import { answerText, entryName, mistakeName } from "../../features/training/words";
 
@@ -15,9 +15,9 @@ function Slip({ kind, cost, differences, effects, onOpen }) {
         expected: answerText(entry, expected),
       }),
     ),
-    ...effects.map(({ account, change }) =>
+    ...effects.map(({ account, subject, change }) =>
       t(change > 0 ? "marking.tooHigh" : "marking.tooLow", {
-        account: accountText(account),
+        account: joined(subject, accountText(account)),
         amount: formatAmount(Math.abs(change)),
       }),
     ),

@@ -9,7 +9,7 @@ import { PapersButton } from "./PapersButton";
 /** Keeps the attempt under way, its hint and its papers one tap from any screen. */
 export function ExerciseBar({ route, navigation }) {
   const { t } = useTranslation();
-  const work = useOpenWork();
+  const work = useOpenWork(route.params);
   if (!work || route.name === "Exercise") return null;
   const { attempt, scene, guide } = work;
   const step = attempt.mode === "guided" && guide.steps[guide.current];
