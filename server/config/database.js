@@ -1,9 +1,9 @@
 // Opens SQLite or MySQL behind one shape: `{ sequelize, models, isSqlite, select, transact, close }`.
+import { oneAtATime } from "@cooperative-erp/domain";
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { QueryTypes, Sequelize } from "sequelize";
 import { defineModels } from "../models/index.js";
-import { oneAtATime } from "../utils/oneAtATime.js";
 import { SetupError } from "../utils/setupError.js";
 import { openMysql } from "./mysql.js";
 

@@ -1,9 +1,8 @@
 // Empties the bin after its 30 days, and deletes the bytes that no document uses.
-import { loadDocuments, purgeableIds } from "@cooperative-erp/domain";
+import { loadDocuments, oneAtATime, purgeableIds } from "@cooperative-erp/domain";
 import { listBlockIds } from "../repos/blocks.repo.js";
 import { listRecords } from "../repos/records.repo.js";
 import { describeFault } from "../utils/describeFault.js";
-import { oneAtATime } from "../utils/oneAtATime.js";
 import { writeRecords } from "./records.service.js";
 import { readView } from "./view.service.js";
 

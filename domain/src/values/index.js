@@ -3,6 +3,7 @@ export * from "./days.js";
 export * from "./idNumber.js";
 export * from "./ids.js";
 export * from "./money.js";
+export * from "./oneAtATime.js";
 export * from "./parseDate.js";
 export * from "./phone.js";
 export * from "./typedText.js";

@@ -1,14 +1,13 @@
-import { nextScriptedMove, secondDeviceEdit } from "@cooperative-erp/domain";
+import { nextScriptedMove, oneAtATime, secondDeviceEdit } from "@cooperative-erp/domain";
 import { useEffect } from "react";
 import { toast } from "../../components";
 import { t } from "../../i18n";
-import { serial } from "../../services/serial";
 import { localValues, saveRecords, useLiveQuery, view } from "../records";
 import { useUser } from "../session";
 import { stageConflict } from "../sync";
 import { loadOpenWork } from "./attempts";
 
-const inTurn = serial();
+const inTurn = oneAtATime();
 
 async function playOthers(scene) {
   const move = await nextScriptedMove(scene, view);

@@ -1,10 +1,9 @@
 // Who is signed in, and her store. It is kept in storage, which every tab follows.
-import { stableId } from "@cooperative-erp/domain";
+import { oneAtATime, stableId } from "@cooperative-erp/domain";
 import { dequal } from "dequal/lite";
 import { createStore } from "zustand/vanilla";
 import { ApiError } from "../api/ApiError.js";
 import { createApi } from "../api/createApi.js";
-import { serial } from "../serial.js";
 import { createDatabase } from "../store/database.js";
 import { openStore } from "../store/openStore.js";
 import { createEngine } from "../sync/createEngine.js";
@@ -28,7 +27,7 @@ export function createSessions({ openSpace, secrets, now, defaultServerUrl, adap
     endedBy: null,
     startError: null,
   }));
-  const inTurn = serial();
+  const inTurn = oneAtATime();
   let session;
   let contactNotedAt = -Infinity;
 

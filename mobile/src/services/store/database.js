@@ -1,6 +1,5 @@
 // A cache of stored values with one writer at a time. A commit reaches storage first and memory after.
-import { refusal } from "@cooperative-erp/domain";
-import { serial } from "../serial.js";
+import { oneAtATime, refusal } from "@cooperative-erp/domain";
 
 /** The topic announced when another tab has written, so that anything may have changed. */
 export const EVERYTHING = "*";
@@ -23,7 +22,7 @@ function decoded(cell, decode) {
 export function createDatabase(space) {
   const cells = new Map();
   const listeners = new Set();
-  const [withStorage, asWriter] = [serial(), serial()];
+  const [withStorage, asWriter] = [oneAtATime(), oneAtATime()];
   let outsideChanges = 0;
 
   const announce = (topics) => [...listeners].forEach((listener) => listener(topics));

@@ -1,6 +1,6 @@
 // Runs the phases of a sync, and downloads, one at a time. It takes its HTTP client and its waits as arguments.
+import { oneAtATime } from "@cooperative-erp/domain";
 import { createStore } from "zustand/vanilla";
-import { serial } from "../serial.js";
 import { readWaiting } from "../store/holdings.js";
 import { sendableOps } from "../store/outbox.js";
 import { editState, readState } from "../store/syncState.js";
@@ -19,7 +19,7 @@ const SERVER_MOVED_ON = ["TRAINING_RESET", "HISTORY_CHANGED"];
 export function createEngine({ store, api, block, sleep, onStartOver }) {
   const status = createStore(() => ({ ...IDLE, running: false, error: null }));
   const downloads = createStore(() => ({ running: false, done: 0, total: 0, error: null }));
-  const inTurn = serial();
+  const inTurn = oneAtATime();
   const report = (progress) => status.setState({ retry: 0, ...progress });
   const patiently = (call) => withRetries(call, { sleep, onRetry: (retry) => status.setState({ retry }) });
   const link = { store, api, block, patiently, report, onStartOver };

@@ -1,7 +1,6 @@
 // One account's document files on this device. A file is `own` (captured here), a `copy` (downloaded) or a `thumb`.
 // An own file that the server is not known to hold has a small `entry` beside it.
-import { refusal } from "@cooperative-erp/domain";
-import { serial } from "../../../services/serial.js";
+import { oneAtATime, refusal } from "@cooperative-erp/domain";
 
 const SHAPES = ["own", "copy", "thumb", "entry"];
 
@@ -11,7 +10,7 @@ const idOf = (name) => name.split(".")[0];
 export async function openShelf({ files, onChange }) {
   const names = new Set(await files.names());
   const entries = new Map();
-  const inTurn = serial();
+  const inTurn = oneAtATime();
   let changes = 0;
   const changed = () => (changes++, onChange());
   const has = (id, shape) => names.has(`${id}.${shape}`);

@@ -1,6 +1,5 @@
 // Sends own files one at a time, apart from the sync of records, so that a large file holds up no meeting.
-import { awaitsConsent, OWNER_TABLES, problem, refusal, sortBy } from "@cooperative-erp/domain";
-import { serial } from "../../../services/serial.js";
+import { awaitsConsent, oneAtATime, OWNER_TABLES, problem, refusal, sortBy } from "@cooperative-erp/domain";
 import { isPassingFailure, withRetries } from "../../../services/sync/retries.js";
 import { loadUnsent } from "./tidyShelf.js";
 
@@ -10,7 +9,7 @@ const mustWait = (error) => NOT_YET.includes(error.code) || error.status === 401
 
 /** `send(document, part, onProgress)` makes the request, and `onSent` follows each that succeeds. */
 export function createUploadQueue({ shelf, view, send, onSent, onChange, sleep }) {
-  const inTurn = serial();
+  const inTurn = oneAtATime();
   const underWay = new Map();
   const progress = new Map();
   /** Sent, with the receipt still to be pulled. */
