@@ -1,20 +1,26 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../theme";
-import { Row, Stack } from "./Layout";
+import { Stack } from "./Layout";
 import { asElement, Body } from "./Typography";
 
 /** Named values, one a line. A false item is left out, and a blank value shows as a dash. */
 export const KeyValues = ({ items }) => (
   <Stack gap="sm">
     {items.filter(Boolean).map(({ label, value, tone }, index) => (
-      <Row key={index} between wrap gap="none" style={styles.line}>
+      <View key={index} style={styles.line}>
         <Body tone="neutral">{label}</Body>
         {asElement(value == null || value === "" ? "–" : value, { bold: true, tone })}
-      </Row>
+      </View>
     ))}
   </Stack>
 );
 
 const styles = StyleSheet.create({
-  line: { columnGap: spacing.lg },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.lg,
+  },
 });
