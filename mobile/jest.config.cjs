@@ -6,6 +6,7 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/native/**/*.test.js"],
+  transform: { "\\.bin$": require.resolve("jest-expo/src/preset/assetFileTransformer.js") },
   transformIgnorePatterns: [`node_modules/(?!${COMPILED})`],
   setupFiles: ["<rootDir>/test/support/nativeModules.js"],
 });

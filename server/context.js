@@ -27,6 +27,7 @@ export async function openContext(options) {
     files: config.dataDir ? diskFiles(join(config.dataDir, "documents")) : memoryFiles(),
     today: () => dayAt(config.now(), config.utcOffsetMinutes),
     waitingPushes: new Map(),
+    scriptedKycAnswers: [],
     // Both caches are checked against the database on each use, so processes that share one never disagree.
     graphs: new LRUCache({ max: CACHED_BLOCKS }),
     bundles: new LRUCache({ maxSize: BUNDLE_CACHE_BYTES, sizeCalculation: (bundle) => bundle.gzipped.length }),

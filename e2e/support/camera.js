@@ -1,12 +1,14 @@
 // A camera for the browser tests, and the files that people pick.
 import { PDFDocument, PDFHexString } from "pdf-lib";
 
-/** Gives the page a camera that sees a sheet of one colour with a word on it. */
-export const showToCamera = (page, { colour = "white", text = "", width = 900, height = 1200 } = {}) =>
+/** Gives the page a camera that sees a sheet of one colour with a word on it, and any `portraits`: `{ uri, crop }`. */
+export const showToCamera = (page, { colour = "white", text = "", width = 900, height = 1200, portraits = [] } = {}) =>
   page.evaluate(
     (sheet) => {
       navigator.mediaDevices.getUserMedia = async () => {
         const canvas = Object.assign(document.createElement("canvas"), { width: sheet.width, height: sheet.height });
+        const images = sheet.portraits.map(({ uri }) => Object.assign(new Image(), { src: uri }));
+        await Promise.all(images.map((image) => image.decode()));
         const stream = canvas.captureStream();
         const context = canvas.getContext("2d");
         const timer = setInterval(() => {
@@ -16,11 +18,14 @@ export const showToCamera = (page, { colour = "white", text = "", width = 900, h
           context.fillStyle = "black";
           context.font = "64px sans-serif";
           context.fillText(sheet.text, 80, 160);
+          sheet.portraits.forEach(({ crop }, index) =>
+            context.drawImage(images[index], ...crop, 20 + 440 * index, 20, ...crop.slice(2)),
+          );
         }, 50);
         return stream;
       };
     },
-    { colour, text, width, height },
+    { colour, text, width, height, portraits },
   );
 
 /** Presses a camera button and then the shutter. */

@@ -5,6 +5,7 @@ import { capacityRoutes } from "./capacity.routes.js";
 import { cboRoutes } from "./cbos.routes.js";
 import { documentRoutes } from "./documents.routes.js";
 import { classroomRoutes } from "./classroom.routes.js";
+import { ekycRoutes } from "./ekyc.routes.js";
 import { healthRoutes } from "./health.routes.js";
 import { reviewRoutes } from "./reviews.routes.js";
 import { resetRoutes } from "./resets.routes.js";
@@ -27,5 +28,6 @@ export const API_ROUTERS = [
   assignmentRoutes,
   capacityRoutes,
   staffRoutes,
+  ekycRoutes,
   // The busiest come first, since Express tries them in turn.
 ];

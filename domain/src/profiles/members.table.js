@@ -1,4 +1,5 @@
 import { hasOpenLoans, hasTransactions } from "../books/dealings.js";
+import { identityCheckProblems, MAX_KYC_ATTEMPTS } from "../identity/kyc.js";
 import { changedFields } from "../records/changedFields.js";
 import { defineRecord } from "../records/defineRecord.js";
 import { coded, field } from "../records/fields.js";
@@ -81,7 +82,8 @@ export const members = defineRecord({
     photo_doc_id: field.id(),
     storage_consent: field.flag().default(false),
     kyc_status: field.oneOf(KYC_STATUSES).default("none"),
-    kyc_attempts: field.integer(0, 3).default(0),
+    kyc_attempts: field.integer(0, MAX_KYC_ATTEMPTS).default(0),
+    kyc_consent_on: field.day(),
     face_score: field.decimal(0, 1),
     face_pass: field.flag(),
   },
@@ -91,7 +93,12 @@ export const members = defineRecord({
     const cbo = await context.view.get("cbos", context.row.cbo_id);
     if (!cbo) return [problem("MISSING_OWNER")];
     if (cbo.type !== "SHG") return [problem("MEMBERS_JOIN_SHGS")];
-    return [...dateProblems(context, cbo), ...(await rollProblems(context)), await leavingProblem(context)];
+    return [
+      ...dateProblems(context, cbo),
+      ...identityCheckProblems(context),
+      ...(await rollProblems(context)),
+      await leavingProblem(context),
+    ];
   },
   checkDelete: async ({ row, view }) => [
     (await hasTransactions(view, row))

@@ -1,5 +1,5 @@
 // Who may call each route. A route that is not listed here fails the access test.
-import { newId } from "@cooperative-erp/domain";
+import { newId, practiceIdNumber } from "@cooperative-erp/domain";
 import { aResolution, uploadForm } from "./rows.js";
 
 // `owner` is the trainee who made the CBO; `outsider` supervises another block.
@@ -37,6 +37,9 @@ export const accessTable = ({ cbo, document, file, ownerId, spareId, leaverId, b
   "POST /documents": [HOLDERS, { body: uploadForm(aResolution(cbo), file) }],
   "GET /documents/:remote_key": [HOLDERS, { remote_key: document.remote_key }],
   "GET /document-gaps": [ANY_STAFF],
+
+  "POST /ekyc/verify": [SIGNED_IN, { body: { id_number: practiceIdNumber(0), consent: true } }],
+  "POST /stand-in/ekyc": [EVERYONE, { body: { statuses: [] } }],
 
   "GET /reviews": [ANY_STAFF],
   "GET /reviews/:id": [STAFF, { id: cbo.id }],

@@ -1,1 +1,5 @@
-export const identityRoutes = [];
+import { EkycScreen } from "../../screens/identity/EkycScreen";
+
+export const identityRoutes = [
+  { name: "Ekyc", component: EkycScreen, titleKey: "ekyc.title", path: "cbos/:cboId/ekyc/:memberId" },
+];
