@@ -11,6 +11,7 @@ import { memoryFiles } from "./repos/memoryFiles.repo.js";
 
 const BUNDLE_CACHE_BYTES = 64 * 1024 * 1024;
 const CACHED_BLOCKS = 100;
+const CACHED_REPORT_MONTHS = 300_000;
 
 export async function openContext(options) {
   const config = { ...DEFAULTS, ...options };
@@ -28,8 +29,9 @@ export async function openContext(options) {
     today: () => dayAt(config.now(), config.utcOffsetMinutes),
     waitingPushes: new Map(),
     scriptedKycAnswers: [],
-    // Both caches are checked against the database on each use, so processes that share one never disagree.
+    // The caches are checked against the database on each use, so processes that share one never disagree.
     graphs: new LRUCache({ max: CACHED_BLOCKS }),
+    reports: new LRUCache({ maxSize: CACHED_REPORT_MONTHS, sizeCalculation: ({ figures }) => figures.length + 1 }),
     bundles: new LRUCache({ maxSize: BUNDLE_CACHE_BYTES, sizeCalculation: (bundle) => bundle.gzipped.length }),
   };
 }

@@ -5,6 +5,7 @@ export * from "./documents/index.js";
 export * from "./hr/index.js";
 export * from "./identity/index.js";
 export * from "./profiles/index.js";
+export * from "./reports/index.js";
 export * from "./sheets/index.js";
 export * from "./sync/index.js";
 export * from "./tasks/index.js";

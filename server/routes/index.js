@@ -7,6 +7,7 @@ import { documentRoutes } from "./documents.routes.js";
 import { classroomRoutes } from "./classroom.routes.js";
 import { ekycRoutes } from "./ekyc.routes.js";
 import { healthRoutes } from "./health.routes.js";
+import { reportRoutes } from "./reports.routes.js";
 import { reviewRoutes } from "./reviews.routes.js";
 import { resetRoutes } from "./resets.routes.js";
 import { staffRoutes } from "./staff.routes.js";
@@ -24,6 +25,7 @@ export const API_ROUTERS = [
   classroomRoutes,
   resetRoutes,
   bookRoutes,
+  reportRoutes,
   reviewRoutes,
   assignmentRoutes,
   capacityRoutes,

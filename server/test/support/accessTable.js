@@ -48,6 +48,8 @@ export const accessTable = ({ cbo, document, file, ownerId, spareId, leaverId, b
   "POST /assignments": [STAFF, { body: { user_ids: [spareId], cbo_ids: [cbo.id] } }],
   "POST /assignments/withdraw": [STAFF, { body: { user_id: spareId, cbo_id: cbo.id } }],
 
+  "GET /reports": [ANY_STAFF, { query: { from: "2026-01-01", to: "2026-12-31" } }],
+
   "GET /capacity/needs": [ANY_STAFF],
   "GET /capacity/calendar": [ANY_STAFF, { query: { month: "2026-04" } }],
   "GET /capacity/coverage": [ANY_STAFF],

@@ -83,6 +83,14 @@ function Meetings({ facts }) {
           label={t("tables.vouchers")}
           onPress={open("Voucher")}
         />
+        <Button
+          grow
+          compact
+          variant="secondary"
+          icon="chart-bar"
+          label={t("reports.title")}
+          onPress={open("Reports")}
+        />
       </Row>
       {meetings.length === 0 && (
         <EmptyState icon="calendar-blank-outline" title={t("meetings.none")} message={t("meetings.noneHint")} />
