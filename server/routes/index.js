@@ -1,3 +1,4 @@
+import { adminRoutes } from "./admin.routes.js";
 import { assignmentRoutes } from "./assignments.routes.js";
 import { authRoutes } from "./auth.routes.js";
 import { bookRoutes } from "./books.routes.js";
@@ -30,6 +31,7 @@ export const API_ROUTERS = [
   assignmentRoutes,
   capacityRoutes,
   staffRoutes,
+  adminRoutes,
   ekycRoutes,
   // The busiest come first, since Express tries them in turn.
 ];

@@ -24,6 +24,11 @@ export const accessTable = ({ cbo, document, file, ownerId, spareId, leaverId, b
   "GET /auth/codes": [ANY_STAFF],
   "POST /auth/slips": [STAFF, { body: { user_ids: [ownerId] } }],
   "GET /users": [ANY_STAFF],
+  "POST /users": [ADMIN, { body: { name: "Meena", phone: "7000000002", role: "trainee" } }],
+  "PATCH /users/:id": [ADMIN, { id: spareId, body: { name: "Meera" } }],
+  "POST /places": [ADMIN, { body: { name: "New State" } }],
+  "PATCH /places/:id": [ADMIN, { id: blockId, body: { name: "Renamed Block" } }],
+  "POST /places/import": [ADMIN, { body: { paths: [["Imported State"]] } }],
 
   "POST /sync/push": [SIGNED_IN, { body: { epoch: 1, ops: [] } }],
   "GET /sync/pull": [SIGNED_IN],
