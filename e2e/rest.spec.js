@@ -1,7 +1,8 @@
 import AxeBuilder from "@axe-core/playwright";
 import { newId } from "@cooperative-erp/domain";
-import { expect, goOffline, LAPTOP_SCREEN, PHONES, test } from "./support/fixtures.js";
+import { expect, goOffline, goOnline, LAPTOP_SCREEN, PHONES, test } from "./support/fixtures.js";
 import { createShg, newCbo } from "./support/groups.js";
+import { addProof, ENGINE, expectResult, her, openEkyc, stranger, takeLivePhoto } from "./support/identity.js";
 import { figure, meetingStatus } from "./support/meetings.js";
 import { openFromMenu, pill, rowOf } from "./support/people.js";
 import { box, button, choose, openTab, shown, syncDevice } from "./support/profiles.js";
@@ -114,4 +115,32 @@ test("a back-dated repayment gives one outstanding in every view", async ({ api,
   await choose(phone, "Report for", cbo.name);
   await expect(phone.getByRole("tab", { name: "Member CBOs" })).toBeHidden();
   await expectOwed(phone);
+});
+
+test("the real engine tells two people apart, offline too, and sends no picture", async ({ api, device, server }) => {
+  test.slow();
+  const { page, stored } = await openEkyc({ api, device, server });
+  const sent = [];
+  page.context().on("request", (request) => request.url().startsWith("http") && sent.push(request));
+  await addProof(page);
+  await takeLivePhoto(page);
+  await expect(page.getByText("No face was found in the live photo")).toBeVisible(ENGINE);
+  await takeLivePhoto(page, her, stranger);
+  await expect(page.getByText("shows more than one face")).toBeVisible(ENGINE);
+  await takeLivePhoto(page, stranger);
+  await expectResult(page, "Fail");
+  await expect.poll(stored).toMatchObject({ face_pass: false });
+
+  await goOffline(page);
+  await takeLivePhoto(page, her);
+  await expectResult(page, "Pass");
+  await goOnline(page);
+  await expect.poll(stored, ENGINE).toMatchObject({ face_pass: true });
+
+  // Any picture, and the 128 numbers that describe a face, would be larger than this.
+  const sizes = sent.map((request) => request.url().length + (request.postDataBuffer()?.length ?? 0));
+  expect(Math.max(...sizes)).toBeLessThan(2000);
+  expect(sent.filter((request) => !request.url().startsWith(server.url))).toEqual([]);
+  const posted = sent.filter((request) => request.method() !== "GET").map((request) => request.url());
+  expect(posted.filter((url) => !url.includes("/sync/"))).toEqual([]);
 });
