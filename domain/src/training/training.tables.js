@@ -40,11 +40,14 @@ const attempts = defineRecord({
     number: required(field.integer(1, MAX_COUNT)),
     mode: required(field.oneOf(MODES)),
     started_on: required(field.day()),
+    /** A trainer's reset changes the enrolment's seed, which keeps out attempts that were queued before it. */
+    enrolment_seed: field.id(),
   },
   mayWrite: ownNewRow,
   async check({ row, today, view }) {
     const enrolment = await view.get("enrolments", enrolmentId(row.user_id));
     if (!enrolment) return [problem("NOT_ENROLLED")];
+    if (row.enrolment_seed && row.enrolment_seed !== enrolment.seed) return [problem("STARTED_BEFORE_RESET")];
     const { modes } = await loadCourse(view, enrolment);
     return [
       row.started_on > today && problem("DATE_IN_FUTURE", "started_on"),

@@ -1,5 +1,6 @@
 import {
   buildScene,
+  enrolmentId,
   formatAmount,
   guideFor,
   keptIdFields,
@@ -75,8 +76,9 @@ export async function startAttempt({ exercise, attempts }, mode) {
   const attempt = { id: newId(), user_id: user.id, exercise_id: exercise.id, number, mode, started_on: today() };
   const scene = buildScene(exercise, attempt);
   await assertProductsAllow(scene);
+  const enrolment = await deviceView.get("enrolments", enrolmentId(user.id));
   await saveRecords([
-    { table: "exercise_attempts", row: attempt },
+    { table: "exercise_attempts", row: { ...attempt, enrolment_seed: enrolment?.seed } },
     ...openingWrites(scene, (digits) => keptIdFields(digits, idSalt)),
   ]);
 }
