@@ -115,8 +115,9 @@ const ekyc = {
   needsIds: true,
   setUp(world) {
     const cbo = world.addCbo("SHG");
-    const [plain, mistyped, third] = world.inventMembers(cbo, 3);
     const { id_number, name, birth_year } = SPECIMEN_CARDS.find((card) => card.always_fails);
+    // One to spare, in case she is the card's namesake.
+    const [plain, mistyped, third] = world.inventMembers(cbo, 4).filter((member) => member.name !== name);
     const unregistered = { ...third, id_number, name, birth_year };
     const onRecord = [
       plain,

@@ -10,16 +10,18 @@ const VOUCHERS = "vouchers";
 
 const modeOf = (row) => row?.mode ?? "cash";
 
-function answersOf(meeting) {
+/** The form asks "cash or bank" line by line. Where no money moved it cannot be wrong, so `right` stands in. */
+function answersOf(meeting, right = {}) {
   const answers = {
     meeting: meeting.id,
     date: meeting.date,
-    mode: modeOf(meeting),
     submitted: meeting.status === "submitted",
   };
   for (const line of meeting.entries) {
     for (const column of ["present", ...LINE_AMOUNTS]) answers[`${partyOf(line)}/${column}`] = line[column];
-    if (line.mode && line.mode !== modeOf(meeting)) answers[`${partyOf(line)}/mode`] = line.mode;
+    const key = `${partyOf(line)}/mode`;
+    const byBank = (line.mode ?? meeting.mode) === "bank" ? "bank" : undefined;
+    answers[key] = LINE_AMOUNTS.some((column) => line[column]) ? byBank : right[key];
   }
   for (const kind of KINDS) {
     const vouchers = (meeting.vouchers ?? []).filter((voucher) => voucher.kind === kind);
@@ -59,7 +61,6 @@ function entries({ cbo, parties, meeting }) {
   return [
     entry("meeting", "record", true, { step: "start_meeting", cost: 100, opens: at() }),
     inMeeting("date", "day", "meeting_date"),
-    inMeeting("mode", "choice", "meeting_date"),
     ...parties.flatMap(ofParty),
     ...KINDS.flatMap(ofVoucher),
     inMeeting("submitted", "step", "submit_meeting", { cost: 60, focus: null }),
@@ -75,7 +76,7 @@ async function read({ cbo, meeting: right }, view) {
     ({ date }) => date !== right.date,
     ({ id }) => id,
   );
-  return meeting ? answersOf(meeting) : {};
+  return meeting ? answersOf(meeting, answersOf(right)) : {};
 }
 
 function writes({ cbo, parties, meeting }, answers) {
@@ -89,7 +90,7 @@ function writes({ cbo, parties, meeting }, answers) {
   const row = {
     ...meeting,
     date: answers.date,
-    mode: answers.mode,
+    mode: undefined,
     status: answers.submitted ? "submitted" : "draft",
     entries: parties.map(lineOf),
     vouchers: KINDS.map((kind) => {
@@ -104,22 +105,20 @@ function papers({ cbo, parties, meeting }) {
   const isUsed = (column) => parties.some(({ id }) => right[`${id}/${column}`]);
   const columns = LINE_AMOUNTS.filter(isUsed);
   const amounts = (id) => columns.map((column) => right[`${id}/${column}`] || 0);
+  const paidBy = (id) => (amounts(id).some(Boolean) ? { word: right[`${id}/mode`] ?? "cash" } : null);
   const byBank = (kind) => hasMode(kind) && right[`${kind}/mode`] === "bank" && { word: "bank" };
   return [
     {
       title: "register",
       subject: cbo.name,
-      fields: [
-        ["date", { day: meeting.date }],
-        ["mode", { word: right.mode }],
-      ],
+      fields: [["date", { day: meeting.date }], ...(isUsed("mode") ? [] : [["mode", { word: "cash" }]])],
       table: {
         columns: [cbo.type === "SHG" ? "member" : "member_cbo", "present", ...columns, ...["mode"].filter(isUsed)],
         rows: parties.map(({ id, name }) => [
           { name },
           { word: right[`${id}/present`] ? "yes" : "no" },
           ...amounts(id).map((paise) => (paise ? { paise } : null)),
-          ...(isUsed("mode") ? [{ word: right[`${id}/mode`] ?? right.mode }] : []),
+          ...(isUsed("mode") ? [paidBy(id)] : []),
         ]),
         total: [
           { word: "total" },
